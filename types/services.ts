@@ -1,0 +1,50 @@
+import type { SqlConnection } from '@/types/database';
+
+export type Unsubscribe = () => void;
+
+export interface SettingsStorage {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+}
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+export interface AppLifecycle {
+  isForeground(): boolean;
+  /** Calls `listener` each time the app enters or leaves the foreground. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: string | Uint8Array;
+}
+
+export interface ShareSheet {
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+/** 0 is Sunday, as in date-fns. */
+export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+
+export interface DeviceInfo {
+  platform: 'ios' | 'android';
+  isTablet: boolean;
+  appVersion: string;
+  getTimeZone(): string;
+  getFirstWeekday(): Weekday;
+}
+
+/** Everything outside the app. An entry point builds one and passes it to `AppRoot`. */
+export interface AppServices {
+  openSqlConnection: () => Promise<SqlConnection>;
+  createUuid: () => string;
+  device: DeviceInfo;
+  lifecycle: AppLifecycle;
+  settingsStorage: SettingsStorage;
+}
