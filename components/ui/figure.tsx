@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { mergeClasses } from '@/lib/theme/mergeClasses';
+
+// iOS clips glyphs below the font's own line height, so margins trim the spare leading instead.
+const LINE_HEIGHT_EM = 1.2;
+const TOP_TRIM_EM = 0.13;
+const BOTTOM_TRIM_EM = 0.07;
+
+interface FigureProps extends TextProps {
+  /** Font size, and also the height of the element. */
+  size: number;
+}
+
+/** A number in the figure font. It is sized to its container, so it ignores the font scale. */
+export function Figure({ size, className, style, ...props }: FigureProps): ReactElement {
+  return (
+    <NativeText
+      numberOfLines={1}
+      allowFontScaling={false}
+      className={mergeClasses('font-figure text-foreground', className)}
+      style={[
+        {
+          fontSize: size,
+          lineHeight: size * LINE_HEIGHT_EM,
+          marginTop: -size * TOP_TRIM_EM,
+          marginBottom: -size * BOTTOM_TRIM_EM,
+          fontVariant: ['tabular-nums'],
+          includeFontPadding: false,
+        },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { Notice } from '@/components/ui/notice';
+
+interface ToastContent {
+  type: 'success' | 'error';
+  title: string;
+  message?: string;
+}
+
+export function showToast({ type, title, message }: ToastContent): void {
+  Toast.show({ type, text1: title, text2: message ?? '' });
+  AccessibilityInfo.announceForAccessibility(title);
+}
+
+function renderToast({ type, text1, text2 }: ToastConfigParams<unknown>): ReactElement | null {
+  // The library also renders its empty initial toast, off screen.
+  if (!text1) return null;
+  const isError = type === 'error';
+  return (
+    <View className="w-full max-w-[480px] px-4">
+      <Notice
+        icon={isError ? TriangleAlert : CircleCheck}
+        tone={isError ? 'destructive' : 'success'}
+        title={text1}
+        className="shadow-lg shadow-overlay/25"
+        message={text2 || undefined}
+      />
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 60} />;
+}

@@ -1,0 +1,37 @@
+import { type QueryKey, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useRuntime } from '@/lib/hooks/useRuntime';
+import { queryKeys } from '@/lib/queryKeys';
+import type { Unsubscribe } from '@/types/services';
+import { throttle } from '@/utils/throttle';
+
+// An import or a restore saves many workouts a second.
+const INVALIDATION_INTERVAL_MS = 250;
+
+interface EventSource {
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+function useInvalidationOnEvent(queryKey: QueryKey, source: EventSource): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const invalidate = throttle(async () => {
+      // Invalidation alone would reuse a first fetch that is in flight and has read older data.
+      await queryClient.cancelQueries({ queryKey });
+      await queryClient.invalidateQueries({ queryKey });
+    }, INVALIDATION_INTERVAL_MS);
+    const unsubscribe = source.subscribe(invalidate);
+    return () => {
+      unsubscribe();
+      invalidate.cancel();
+    };
+  }, [queryClient, queryKey, source]);
+}
+
+/** Cached queries never expire by age: they are refetched when their tables change. */
+export function useQueryInvalidation(): void {
+  const { workoutWriter } = useRuntime();
+  useInvalidationOnEvent(queryKeys.workouts, workoutWriter);
+  useInvalidationOnEvent(queryKeys.analysis, workoutWriter);
+}

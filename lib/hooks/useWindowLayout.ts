@@ -1,0 +1,29 @@
+import { useWindowDimensions } from 'react-native';
+
+const TABLET_MIN_SIDE = 600;
+const WIDE_MIN_WIDTH = 720;
+const REGULAR_MIN_WIDTH = 360;
+
+export interface WindowLayout {
+  width: number;
+  height: number;
+  isLandscape: boolean;
+  /** Both sides are long. A tablet in a narrow split screen is not one. */
+  isTablet: boolean;
+  /** Two columns fit: a tablet, or most phones in landscape. */
+  isWide: boolean;
+  /** A small phone, or a regular one with large text. */
+  isNarrow: boolean;
+}
+
+export function useWindowLayout(): WindowLayout {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    height,
+    isLandscape: width > height,
+    isTablet: Math.min(width, height) >= TABLET_MIN_SIDE,
+    isWide: width >= WIDE_MIN_WIDTH,
+    isNarrow: width / fontScale < REGULAR_MIN_WIDTH,
+  };
+}
