@@ -1,0 +1,15 @@
+import { createMemorySettingsStorage, type TextEntries } from '@/dev/storage/memoryStorage';
+import type { AppServices, DeviceInfo } from '@/types/services';
+
+/** Services that the dev entry takes from the device and that tests supply themselves. */
+type HostService = 'openSqlConnection' | 'createUuid' | 'device' | 'lifecycle';
+
+/** The fake services with their controls, shared by the dev entry, tests and scripts. */
+export interface StandIns extends Omit<AppServices, HostService> {}
+
+export function createStandIns(
+  platform: DeviceInfo['platform'],
+  entries: TextEntries = new Map(),
+): StandIns {
+  return { settingsStorage: createMemorySettingsStorage(entries) };
+}

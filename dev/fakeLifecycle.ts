@@ -1,0 +1,19 @@
+import type { AppLifecycle } from '@/types/services';
+import { createEmitter } from '@/utils/emitter';
+
+export interface FakeLifecycle extends AppLifecycle {
+  setForeground(isForeground: boolean): void;
+}
+
+export function createFakeLifecycle(): FakeLifecycle {
+  const changes = createEmitter<boolean>();
+  let isForeground = true;
+  return {
+    isForeground: () => isForeground,
+    subscribe: changes.subscribe,
+    setForeground(value) {
+      isForeground = value;
+      changes.emit(value);
+    },
+  };
+}
