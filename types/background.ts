@@ -1,0 +1,11 @@
+/** Keeps the app working while it is not in the foreground. */
+export interface BackgroundRunner {
+  /**
+   * Starts Android's foreground service, which keeps the process and its timers running.
+   * Android rejects the call while the app is in the background. iOS needs no service.
+   */
+  startRecordingService(): Promise<void>;
+  stopRecordingService(): void;
+  /** Asks the system to run the sync queue periodically, at times of its own choice. */
+  scheduleBackgroundSync(): Promise<void>;
+}
