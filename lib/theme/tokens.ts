@@ -1,4 +1,4 @@
-// The only place where colours and fonts are defined. Class names and SVG both read it.
+// Class names and SVG both read these definitions.
 
 const SHARED_COLORS = {
   primary: '#7c3aed',

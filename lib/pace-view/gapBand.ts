@@ -1,0 +1,27 @@
+import type { Camera } from '@/lib/pace-view/camera';
+import { LANE_WIDTH_M } from '@/lib/pace-view/dimensions';
+import { getBowDepthM, type SceneFrame } from '@/lib/pace-view/sceneFrame';
+import { createRectanglePath } from '@/lib/pace-view/svgPaths';
+
+const SIDE_FEATHER_M = 1.9;
+const END_FEATHER_FRACTION = 0.2;
+
+/**
+ * One layer of the water between the two bows. `inset` runs from 0, the outermost layer, to 1.
+ * Stacked translucent layers give soft edges without a blur filter, which is slow on phones.
+ */
+export function createGapBandPath(camera: Camera, frame: SceneFrame, inset: number): string {
+  'worklet';
+  // Screen position is linear in 1 / depth, so both ends are feathered equally on screen.
+  const rowerEnd = 1 / getBowDepthM(frame.rower);
+  const paceBoatEnd = 1 / getBowDepthM(frame.paceBoat);
+  const feather = (paceBoatEnd - rowerEnd) * END_FEATHER_FRACTION * (inset - 0.5);
+  const halfWidthM = LANE_WIDTH_M - SIDE_FEATHER_M * (inset - 0.3);
+  return createRectanglePath(
+    camera,
+    -halfWidthM,
+    halfWidthM,
+    1 / (rowerEnd + feather),
+    1 / (paceBoatEnd - feather),
+  );
+}
