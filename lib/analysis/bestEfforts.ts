@@ -1,0 +1,93 @@
+import { group } from 'd3-array';
+
+import { EFFORT_STANDARDS, getEffortSpeed } from '@/lib/analysis/effortStandards';
+import { listSampleRuns, type Position } from '@/lib/analysis/sampleRuns';
+import { findBestWindow, type IndexedRun, indexRun } from '@/lib/analysis/windowSearch';
+import type { AnalysisInput, BestEffort, EffortStandard } from '@/types/analysis';
+import type { PieceTarget } from '@/types/plan';
+import type { Workout } from '@/types/workout';
+import { truncateToTenth } from '@/utils/math';
+
+const ORIGIN: Position = { t: 0, distanceM: 0 };
+
+type Totals = Pick<Workout, 'distanceM' | 'durationS'>;
+
+/** A continuous workout or one interval. */
+interface Piece {
+  scope: 'workout' | 'interval';
+  /** The monitor's totals, if the piece was rowed whole on a clock that never stopped. */
+  result: Totals | null;
+  runs: IndexedRun[];
+}
+
+function matchesTarget(totals: Totals, { type, targetValue }: PieceTarget): boolean {
+  return (type === 'distance' ? totals.distanceM : totals.durationS) === targetValue;
+}
+
+function isWholePiece({ workout, strokes }: AnalysisInput): boolean {
+  const { type, targetValue } = workout;
+  if (workout.isContinued) return false;
+  if (workout.source === 'imported' && strokes.length === 0) return true;
+  if ((type !== 'distance' && type !== 'time') || targetValue === null) return false;
+  return matchesTarget(workout, { type, targetValue });
+}
+
+function createContinuousPiece(input: AnalysisInput): Piece {
+  const { workout, strokes } = input;
+  const finish = { t: workout.durationS, distanceM: workout.distanceM };
+  return {
+    scope: 'workout',
+    result: isWholePiece(input) ? workout : null,
+    runs: listSampleRuns(strokes, ORIGIN, finish).map(indexRun),
+  };
+}
+
+function listIntervalPieces({ workout, splits, strokes }: AnalysisInput): Piece[] {
+  const strokesByInterval = group(strokes, (stroke) => stroke.intervalIndex);
+  let finish = ORIGIN;
+  return splits.map((split) => {
+    const start = finish;
+    finish = { t: start.t + split.durationS, distanceM: start.distanceM + split.distanceM };
+    // Matched by value, since the splits of a continued workout start partway through its plan.
+    const isCompleted = workout.intervals?.some((interval) => matchesTarget(split, interval));
+    return {
+      scope: 'interval',
+      result: isCompleted ? split : null,
+      runs: listSampleRuns(strokesByInterval.get(split.index) ?? [], start, finish).map(indexRun),
+    };
+  });
+}
+
+function findBestEffort(pieces: readonly Piece[], standard: EffortStandard): BestEffort | null {
+  const isDistance = standard.type === 'distance';
+  let bestEffort: BestEffort | null = null;
+
+  function compareCandidate(exactValue: number | null, scope: BestEffort['scope']): void {
+    if (exactValue === null) return;
+    const value = isDistance
+      ? truncateToTenth(exactValue)
+      : Math.floor(truncateToTenth(exactValue));
+    if (value <= 0) return;
+    const effort = { key: standard.key, value, scope };
+    if (bestEffort === null || getEffortSpeed(effort) > getEffortSpeed(bestEffort))
+      bestEffort = effort;
+  }
+
+  for (const { scope, result, runs } of pieces) {
+    if (result !== null && matchesTarget(result, standard)) {
+      compareCandidate(isDistance ? result.durationS : result.distanceM, scope);
+    } else {
+      for (const run of runs) compareCandidate(findBestWindow(run, standard), 'window');
+    }
+  }
+  return bestEffort;
+}
+
+/** The workout's best effort at each standard that it covers, in time linear in its strokes. */
+export function findBestEfforts(input: AnalysisInput): BestEffort[] {
+  const pieces =
+    input.workout.type === 'intervals' ? listIntervalPieces(input) : [createContinuousPiece(input)];
+  return EFFORT_STANDARDS.map((standard) => findBestEffort(pieces, standard)).filter(
+    (effort) => effort !== null,
+  );
+}
