@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
+import { useLatestCallback } from '@/lib/hooks/useLatestCallback';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { GUTTER } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -42,9 +43,11 @@ export function AlertDialog({
 }: AlertDialogProps): ReactElement | null {
   const { scheme } = useTheme();
   const { width, height } = useWindowLayout();
+  // The primitive registers its Android back handler only on mount.
+  const handleDismiss = useLatestCallback(onCancel);
   if (!isOpen) return null;
   return (
-    <AlertDialogPrimitive.Root open onOpenChange={() => onCancel()} className="absolute">
+    <AlertDialogPrimitive.Root open onOpenChange={handleDismiss} className="absolute">
       <AlertDialogPrimitive.Portal>
         <Animated.View entering={FadeIn.duration(150)} style={StyleSheet.absoluteFill}>
           <ThemeScope scheme={scheme}>

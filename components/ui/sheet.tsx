@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
+import { useLatestCallback } from '@/lib/hooks/useLatestCallback';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { GUTTER } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -28,8 +29,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { width, height } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  // The primitive registers its Android back handler only on mount.
+  const handleDismiss = useLatestCallback(onClose);
   return (
-    <DialogPrimitive.Root open onOpenChange={() => onClose()} className="absolute">
+    <DialogPrimitive.Root open onOpenChange={handleDismiss} className="absolute">
       <DialogPrimitive.Portal>
         <Animated.View entering={FadeIn.duration(150)} style={StyleSheet.absoluteFill}>
           <ThemeScope scheme={scheme} className="flex-1 items-center justify-end">
