@@ -1,3 +1,5 @@
+import { createFakeBilling, type FakeBilling } from '@/dev/billing/fakeBilling';
+import { createFakeShareSheet, type FakeShareSheet } from '@/dev/fakeShareSheet';
 import { createMemorySettingsStorage, type TextEntries } from '@/dev/storage/memoryStorage';
 import type { AppServices, DeviceInfo } from '@/types/services';
 
@@ -5,11 +7,18 @@ import type { AppServices, DeviceInfo } from '@/types/services';
 type HostService = 'openSqlConnection' | 'createUuid' | 'device' | 'lifecycle';
 
 /** The fake services with their controls, shared by the dev entry, tests and scripts. */
-export interface StandIns extends Omit<AppServices, HostService> {}
+export interface StandIns extends Omit<AppServices, HostService> {
+  billing: FakeBilling;
+  shareSheet: FakeShareSheet;
+}
 
 export function createStandIns(
   platform: DeviceInfo['platform'],
   entries: TextEntries = new Map(),
 ): StandIns {
-  return { settingsStorage: createMemorySettingsStorage(entries) };
+  return {
+    settingsStorage: createMemorySettingsStorage(entries),
+    billing: createFakeBilling(platform, entries),
+    shareSheet: createFakeShareSheet(),
+  };
 }

@@ -6,13 +6,21 @@ import type { LocalDate } from '@/utils/localTime';
 /** The first element of a key names the events that invalidate it; see `useQueryInvalidation`. */
 export const queryKeys = {
   workouts: ['workouts'],
-  workoutRecord: (workoutId: string): QueryKey => ['workouts', 'record', workoutId],
+  firstWorkoutDate: ['workouts', 'firstDate'],
+  trend: (from: LocalDate, to: LocalDate): QueryKey => ['workouts', 'trend', from, to],
+  workoutRecord: (workoutId: string | null): QueryKey => ['workouts', 'record', workoutId],
   workoutCount: ['workouts', 'count'],
   history: (type: WorkoutType | null): QueryKey => ['workouts', 'history', type],
   workoutsInRange: (from: LocalDate, to: LocalDate): QueryKey => ['workouts', 'range', from, to],
-  distanceTotals: (today: LocalDate): QueryKey => ['workouts', 'distanceTotals', today],
+  distanceTotals: (seasonStart: LocalDate): QueryKey => ['workouts', 'distanceTotals', seasonStart],
 
   analysis: ['analysis'],
+  personalBests: (today: LocalDate): QueryKey => ['analysis', 'personalBests', today],
+  bestProgression: (effortKey: string): QueryKey => ['analysis', 'bestProgression', effortKey],
+  bandBase: ['analysis', 'bandBase'],
+  staleWorkoutCount: ['analysis', 'staleCount'],
+  workoutAnalysis: (workoutId: string): QueryKey => ['analysis', 'workout', workoutId],
+  analyzedWorkouts: (from: LocalDate, to: LocalDate): QueryKey => ['analysis', 'range', from, to],
 
   sync: ['sync'],
 

@@ -1,3 +1,4 @@
+import type { Billing } from '@/types/billing';
 import type { SqlConnection } from '@/types/database';
 
 export type Unsubscribe = () => void;
@@ -47,4 +48,6 @@ export interface AppServices {
   device: DeviceInfo;
   lifecycle: AppLifecycle;
   settingsStorage: SettingsStorage;
+  shareSheet: ShareSheet;
+  billing: Billing;
 }

@@ -2,10 +2,14 @@ import { type ReactElement, use, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { TopTabs } from '@/components/ui/top-tabs';
+import { BillingControls } from '@/dev/control-panel/BillingControls';
 import { StorageControls } from '@/dev/control-panel/StorageControls';
 import type { DevEnvironment } from '@/dev/devEnvironment';
 
-const TABS = [{ label: 'Data', value: [StorageControls] }];
+const TABS = [
+  { label: 'Pro', value: [BillingControls] },
+  { label: 'Data', value: [StorageControls] },
+];
 
 export function ControlPanel({
   environment,

@@ -4,6 +4,7 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { appLifecycle } from '@/lib/device/appLifecycle';
 import { deviceInfo } from '@/lib/device/deviceInfo';
+import { shareSheet } from '@/lib/device/shareSheet';
 import type { AppServices } from '@/types/services';
 
 export function createDeviceServices(): AppServices {
@@ -13,5 +14,6 @@ export function createDeviceServices(): AppServices {
     device: deviceInfo,
     lifecycle: appLifecycle,
     settingsStorage: createMMKV({ id: 'pacelane' }),
+    shareSheet,
   };
 }

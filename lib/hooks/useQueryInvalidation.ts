@@ -31,7 +31,8 @@ function useInvalidationOnEvent(queryKey: QueryKey, source: EventSource): void {
 
 /** Cached queries never expire by age: they are refetched when their tables change. */
 export function useQueryInvalidation(): void {
-  const { workoutWriter } = useRuntime();
+  const { workoutAnalyzer, workoutWriter } = useRuntime();
   useInvalidationOnEvent(queryKeys.workouts, workoutWriter);
   useInvalidationOnEvent(queryKeys.analysis, workoutWriter);
+  useInvalidationOnEvent(queryKeys.analysis, workoutAnalyzer);
 }

@@ -1,5 +1,10 @@
+import {
+  createEntitlementManager,
+  type EntitlementManager,
+} from '@/lib/billing/entitlementManager';
 import { openDatabase } from '@/lib/db/database';
 import { createWorkoutWriter, type WorkoutWriter } from '@/lib/db/workoutWriter';
+import { createWorkoutAnalyzer, type WorkoutAnalyzer } from '@/lib/insights/workoutAnalyzer';
 import { createSettingsStore, type SettingsStore } from '@/lib/settings/settings';
 import type { Database } from '@/types/database';
 import type { AppServices } from '@/types/services';
@@ -10,6 +15,8 @@ export interface AppRuntime {
   database: Database;
   workoutWriter: WorkoutWriter;
   settings: SettingsStore;
+  entitlement: EntitlementManager;
+  workoutAnalyzer: WorkoutAnalyzer;
   /** Cancels timers and subscriptions without writing, as when the process is killed. */
   dispose(): void;
 }
@@ -18,6 +25,16 @@ export async function createAppRuntime(services: AppServices): Promise<AppRuntim
   const settings = createSettingsStore(services.settingsStorage);
   const database = await openDatabase(await services.openSqlConnection());
   const workoutWriter = createWorkoutWriter(database);
+  const entitlement = createEntitlementManager(services);
+  const workoutAnalyzer = createWorkoutAnalyzer({ database, workoutWriter });
 
-  return { services, database, workoutWriter, settings, dispose: () => undefined };
+  const parts = { workoutAnalyzer, entitlement };
+  return {
+    ...parts,
+    services,
+    database,
+    workoutWriter,
+    settings,
+    dispose: () => Object.values(parts).forEach((part) => part.dispose()),
+  };
 }

@@ -37,6 +37,7 @@ export const WORKOUTS_MIGRATION = `
 
   -- Orders History and covers the sums by day, week and month.
   CREATE INDEX workoutsByDate ON workouts (status, localDate, startedAt, id, type, distanceM, durationS);
+  CREATE INDEX workoutsByType ON workouts (status, type, localDate, startedAt, id, distanceM);
   CREATE INDEX workoutsNeedingSyncJobs ON workouts (workoutKey) WHERE needsSyncJobs = 1;
   CREATE INDEX workoutsByAnalysisVersion ON workouts (analysisVersion);
 
