@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { fitFigureSize, measureFigureWidth } from '@/lib/theme/figureMetrics';
+import { mergeClasses } from '@/lib/theme/mergeClasses';
+import { useTheme } from '@/lib/theme/useTheme';
+
+const MAX_TEXT_LENGTH = 16;
+const MIN_SIDE = 44;
+/** Room for the caret and for a character that is drawn before the width has followed it. */
+const SPARE_WIDTH = 16;
+const LINE_HEIGHT_EM = 1.2;
+
+interface FigureInputProps extends TextInputProps {
+  value: string;
+  maxSize: number;
+  /** The font shrinks to stay within it. */
+  maxWidth: number;
+}
+
+/** A number-pad input in the figure font, as wide as its text. */
+export function FigureInput({
+  value,
+  maxSize,
+  maxWidth,
+  className,
+  ...props
+}: FigureInputProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const fontSize = fitFigureSize(value, maxWidth - SPARE_WIDTH, maxSize);
+  return (
+    <TextInput
+      value={value}
+      inputMode="decimal"
+      enterKeyHint="done"
+      selectTextOnFocus
+      disableFullscreenUI
+      autoCorrect={false}
+      allowFontScaling={false}
+      maxLength={MAX_TEXT_LENGTH}
+      keyboardAppearance={scheme}
+      cursorColor={colors.accent}
+      className={mergeClasses('rounded-lg p-0 font-figure text-foreground', className)}
+      style={{
+        fontSize,
+        fontVariant: ['tabular-nums'],
+        includeFontPadding: false,
+        textAlign: 'center',
+        width: Math.max(MIN_SIDE, measureFigureWidth(value, fontSize) + SPARE_WIDTH),
+        height: Math.max(MIN_SIDE, maxSize * LINE_HEIGHT_EM),
+      }}
+      {...props}
+    />
+  );
+}
