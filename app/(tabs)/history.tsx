@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { HistoryScreen as default } from '@/components/history/HistoryScreen';

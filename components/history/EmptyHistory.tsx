@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ScrollContent } from '@/components/ui/scroll-content';
+
+export function EmptyHistory(): ReactElement {
+  return (
+    <ScrollContent>
+      <EmptyState title="No rows yet — connect and start rowing.">
+        <Button
+          icon={Bluetooth}
+          label="Connect your rower"
+          onPress={() => router.navigate('/connect')}
+        />
+        <Button
+          variant="outline"
+          icon={Download}
+          label="Bring in past rows"
+          onPress={() => router.navigate('/import')}
+        />
+      </EmptyState>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { isTimeTheResult } from '@/components/summary/workoutTotals';
+import { CARD_CLASSES } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
+import { Text } from '@/components/ui/text';
+import { mergeClasses } from '@/lib/theme/mergeClasses';
+import type { Workout } from '@/types/workout';
+import {
+  formatDistance,
+  formatInteger,
+  formatPace,
+  formatPreciseDuration,
+  joinDetails,
+} from '@/utils/format';
+import { formatWorkoutTitle } from '@/utils/formatWorkout';
+import { formatWorkoutStart } from '@/utils/localTime';
+
+const MAX_DETAIL_COUNT = 3;
+const NO_BREAK_SPACE = '\u00a0';
+
+export interface WorkoutSelection {
+  /** Null on phones, where a workout opens on its own screen. */
+  selectedWorkoutId: string | null;
+  onSelectWorkout: (workoutId: string) => void;
+}
+
+/** The totals that the title does not give, followed by averages. */
+function formatDetails(workout: Workout): string {
+  const { type, distanceM, durationS, avgRate, avgHr } = workout;
+  const details = [
+    !isTimeTheResult(workout) && formatDistance(distanceM),
+    (isTimeTheResult(workout) || type === 'justRow') && formatPreciseDuration(durationS),
+    avgRate > 0 && `${formatInteger(avgRate)}${NO_BREAK_SPACE}s/min`,
+    avgHr !== null && `${formatInteger(avgHr)}${NO_BREAK_SPACE}bpm`,
+  ];
+  return joinDetails(details.filter(Boolean).slice(0, MAX_DETAIL_COUNT));
+}
+
+export function WorkoutCard({
+  workout,
+  selectedWorkoutId,
+  onSelectWorkout,
+}: WorkoutSelection & { workout: Workout }): ReactElement {
+  const isSelected = workout.id === selectedWorkoutId;
+  return (
+    <Pressable
+      role="button"
+      aria-selected={isSelected}
+      onPress={() => onSelectWorkout(workout.id)}
+      className={mergeClasses(
+        CARD_CLASSES,
+        'mb-2 flex-row items-center gap-2.5 py-3 pl-2.5 pr-3.5 active:opacity-70',
+        isSelected && 'border-accent',
+      )}
+    >
+      <View
+        aria-label={formatWorkoutStart(workout, 'EEEE d MMMM')}
+        className="min-w-9 items-center"
+      >
+        <Text variant="caption" maxFontSizeMultiplier={1.2} className="text-[12px] leading-[18px]">
+          {formatWorkoutStart(workout, 'EEE')}
+        </Text>
+        <Figure size={24}>{formatWorkoutStart(workout, 'd')}</Figure>
+      </View>
+      <View className="flex-1">
+        <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
+          <Text className="font-semibold text-lg">{formatWorkoutTitle(workout)}</Text>
+        </View>
+        <Text variant="caption">{formatDetails(workout)}</Text>
+      </View>
+      <View className="items-end">
+        <Figure size={28}>{formatPace(workout.avgPace)}</Figure>
+        <Text variant="caption" maxFontSizeMultiplier={1.2} className="text-[12px] leading-[15px]">
+          /500 m
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,52 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Divider } from '@/components/ui/divider';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { getPaceDifferenceS, isBehindPace } from '@/lib/analysis/paceBoat';
+import { listTargetResults, type TargetResult } from '@/lib/analysis/targetResults';
+import type { WorkoutRecord } from '@/types/workout';
+import { formatPace } from '@/utils/format';
+
+function formatTargetPaces(results: readonly TargetResult[]): string {
+  const targetPaces = results.map(({ targetPace }) => targetPace);
+  const fastest = formatPace(Math.min(...targetPaces));
+  const slowest = formatPace(Math.max(...targetPaces));
+  return fastest === slowest ? `Target ${fastest}` : `Targets ${fastest}–${slowest}`;
+}
+
+function formatDifference({ pace, targetPace }: TargetResult): string {
+  const differenceS = getPaceDifferenceS(pace, targetPace);
+  if (differenceS === 0) return 'On target';
+  return `${Math.abs(differenceS).toFixed(1)} s ${differenceS > 0 ? 'slower' : 'faster'}`;
+}
+
+export function TargetResultRow({ record }: { record: WorkoutRecord }): ReactElement | null {
+  const results = listTargetResults(record);
+  if (results.length === 0) return null;
+  const metCount = results.filter(({ pace, targetPace }) => !isBehindPace(pace, targetPace)).length;
+  const isMet = metCount === results.length;
+  return (
+    <>
+      <Divider />
+      <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="description">{formatTargetPaces(results)}</Text>
+        <View className="flex-row items-center gap-1">
+          <Icon
+            icon={isMet ? Check : ArrowDown}
+            color={isMet ? 'success' : 'pace-behind'}
+            size={16}
+          />
+          <Text variant="label" className={isMet ? 'text-success' : 'text-pace-behind'}>
+            {results.length === 1
+              ? formatDifference(results[0])
+              : `${metCount} of ${results.length} met`}
+          </Text>
+        </View>
+      </View>
+    </>
+  );
+}

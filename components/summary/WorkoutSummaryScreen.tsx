@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { navigateBack } from '@/components/shell/navigateBack';
+import { RecordFallback } from '@/components/summary/RecordFallback';
+import { SummaryActions } from '@/components/summary/SummaryActions';
+import { SummaryCards } from '@/components/summary/SummaryCards';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useSafeWidth } from '@/lib/hooks/useSafeWidth';
+import { useWorkoutRecord } from '@/lib/hooks/useWorkoutRecord';
+import { formatWorkoutTitle } from '@/utils/formatWorkout';
+
+// From iOS 26 a swipe anywhere goes back by default, which would compete with the chart's drag.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+export function WorkoutSummaryScreen({ workoutId }: { workoutId: string }): ReactElement {
+  const width = useSafeWidth();
+  const query = useWorkoutRecord(workoutId);
+  const record = query.data;
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={record ? formatWorkoutTitle(record.workout) : 'Summary'} hasBackButton>
+          {record && <SummaryActions record={record} onDeleted={navigateBack} />}
+        </ScreenHeader>
+      }
+    >
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      {record ? (
+        <SummaryCards key={workoutId} record={record} width={width} />
+      ) : (
+        <RecordFallback query={query} />
+      )}
+    </Screen>
+  );
+}
