@@ -1,5 +1,9 @@
 import { createFakeBilling, type FakeBilling } from '@/dev/billing/fakeBilling';
 import { createFakeShareSheet, type FakeShareSheet } from '@/dev/fakeShareSheet';
+import {
+  createSimulatedBluetooth,
+  type SimulatedBluetooth,
+} from '@/dev/monitor/simulatedBluetooth';
 import { createMemorySettingsStorage, type TextEntries } from '@/dev/storage/memoryStorage';
 import type { AppServices, DeviceInfo } from '@/types/services';
 
@@ -8,6 +12,7 @@ type HostService = 'openSqlConnection' | 'createUuid' | 'device' | 'lifecycle';
 
 /** The fake services with their controls, shared by the dev entry, tests and scripts. */
 export interface StandIns extends Omit<AppServices, HostService> {
+  bluetooth: SimulatedBluetooth;
   billing: FakeBilling;
   shareSheet: FakeShareSheet;
 }
@@ -16,7 +21,9 @@ export function createStandIns(
   platform: DeviceInfo['platform'],
   entries: TextEntries = new Map(),
 ): StandIns {
+  const bluetooth = createSimulatedBluetooth();
   return {
+    bluetooth,
     settingsStorage: createMemorySettingsStorage(entries),
     billing: createFakeBilling(platform, entries),
     shareSheet: createFakeShareSheet(),

@@ -6,7 +6,8 @@ import type { LocalDate } from '@/utils/localTime';
 /** The first element of a key names the events that invalidate it; see `useQueryInvalidation`. */
 export const queryKeys = {
   workouts: ['workouts'],
-  firstWorkoutDate: ['workouts', 'firstDate'],
+  hasStrokes: (workoutId: string): QueryKey => ['workouts', 'hasStrokes', workoutId],
+  workoutDateRange: ['workouts', 'dateRange'],
   trend: (from: LocalDate, to: LocalDate): QueryKey => ['workouts', 'trend', from, to],
   workoutRecord: (workoutId: string | null): QueryKey => ['workouts', 'record', workoutId],
   workoutCount: ['workouts', 'count'],

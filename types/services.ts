@@ -1,4 +1,5 @@
 import type { Billing } from '@/types/billing';
+import type { BluetoothAdapter } from '@/types/bluetooth';
 import type { SqlConnection } from '@/types/database';
 
 export type Unsubscribe = () => void;
@@ -50,4 +51,5 @@ export interface AppServices {
   settingsStorage: SettingsStorage;
   shareSheet: ShareSheet;
   billing: Billing;
+  bluetooth: BluetoothAdapter;
 }

@@ -3,10 +3,12 @@ import { ScrollView, View } from 'react-native';
 
 import { TopTabs } from '@/components/ui/top-tabs';
 import { BillingControls } from '@/dev/control-panel/BillingControls';
+import { MonitorControls } from '@/dev/control-panel/MonitorControls';
 import { StorageControls } from '@/dev/control-panel/StorageControls';
 import type { DevEnvironment } from '@/dev/devEnvironment';
 
 const TABS = [
+  { label: 'Monitor', value: [MonitorControls] },
   { label: 'Pro', value: [BillingControls] },
   { label: 'Data', value: [StorageControls] },
 ];

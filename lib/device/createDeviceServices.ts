@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { createMMKV } from 'react-native-mmkv';
 
 import { appLifecycle } from '@/lib/device/appLifecycle';
+import { createBluetoothAdapter } from '@/lib/device/bluetoothAdapter';
 import { deviceInfo } from '@/lib/device/deviceInfo';
 import { shareSheet } from '@/lib/device/shareSheet';
 import type { AppServices } from '@/types/services';
@@ -15,5 +16,6 @@ export function createDeviceServices(): AppServices {
     lifecycle: appLifecycle,
     settingsStorage: createMMKV({ id: 'pacelane' }),
     shareSheet,
+    bluetooth: createBluetoothAdapter(),
   };
 }

@@ -5,8 +5,11 @@ import {
 import { openDatabase } from '@/lib/db/database';
 import { createWorkoutWriter, type WorkoutWriter } from '@/lib/db/workoutWriter';
 import { createWorkoutAnalyzer, type WorkoutAnalyzer } from '@/lib/insights/workoutAnalyzer';
+import { createMonitorConnection } from '@/lib/monitor/monitorConnection';
+import { createSavedPlans, type SavedPlans } from '@/lib/plans/savedPlans';
 import { createSettingsStore, type SettingsStore } from '@/lib/settings/settings';
 import type { Database } from '@/types/database';
+import type { MonitorConnection } from '@/types/monitor';
 import type { AppServices } from '@/types/services';
 
 /** The app's long-lived parts. They run outside React, so no screen has to be mounted. */
@@ -15,8 +18,10 @@ export interface AppRuntime {
   database: Database;
   workoutWriter: WorkoutWriter;
   settings: SettingsStore;
+  savedPlans: SavedPlans;
   entitlement: EntitlementManager;
   workoutAnalyzer: WorkoutAnalyzer;
+  monitor: MonitorConnection;
   /** Cancels timers and subscriptions without writing, as when the process is killed. */
   dispose(): void;
 }
@@ -27,14 +32,18 @@ export async function createAppRuntime(services: AppServices): Promise<AppRuntim
   const workoutWriter = createWorkoutWriter(database);
   const entitlement = createEntitlementManager(services);
   const workoutAnalyzer = createWorkoutAnalyzer({ database, workoutWriter });
+  const monitor = createMonitorConnection({ ...services, settings });
 
-  const parts = { workoutAnalyzer, entitlement };
+  const parts = { monitor, workoutAnalyzer, entitlement };
+  // Last, so that every part has subscribed before the first monitor event.
+  monitor.reconnect();
   return {
     ...parts,
     services,
     database,
     workoutWriter,
     settings,
+    savedPlans: createSavedPlans(services.settingsStorage),
     dispose: () => Object.values(parts).forEach((part) => part.dispose()),
   };
 }
