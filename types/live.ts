@@ -114,6 +114,8 @@ export interface Recorder {
   setTargetPace(targetPace: number | null): void;
   /** The strokes of the live workout. The array is not a copy, and grows in place. */
   getStrokes(): readonly Stroke[];
+  /** True from the end of a workout until its late summary has had time to be written. */
+  isAwaitingAmendment(workoutId: string): boolean;
   subscribe(listener: (event: RecorderEvent) => void): Unsubscribe;
   dispose(): void;
 }
