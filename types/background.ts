@@ -1,4 +1,4 @@
-/** Keeps the app working while it is not in the foreground. */
+/** Keeps the app working while it is not in the foreground. Every call is idempotent. */
 export interface BackgroundRunner {
   /**
    * Starts Android's foreground service, which keeps the process and its timers running.

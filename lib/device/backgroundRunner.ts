@@ -1,0 +1,53 @@
+import { requireOptionalNativeModule } from 'expo';
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { AppRegistry, PermissionsAndroid } from 'react-native';
+
+import type { BackgroundRunner } from '@/types/background';
+
+// RecordingService.kt starts the task by this name.
+const RECORDING_TASK_NAME = 'PacelaneRecording';
+const SYNC_TASK_NAME = 'pacelane-sync';
+const SYNC_INTERVAL_MINUTES = 15;
+
+// Null on iOS, where the bluetooth-central background mode wakes the app for each packet.
+const recordingService = requireOptionalNativeModule<{ start(): Promise<void> }>(
+  'RecordingService',
+);
+
+let recordingTask: Promise<void> | undefined;
+let finishRecordingTask: (() => void) | undefined;
+let hasRequestedNotificationPermission = false;
+
+/** Must run when the bundle loads, since the system can start a task without any screen. */
+export function defineBackgroundTasks(runSyncQueue: () => Promise<void>): void {
+  // Android runs the service and the JavaScript timers until this promise resolves.
+  AppRegistry.registerHeadlessTask(RECORDING_TASK_NAME, () => async () => recordingTask);
+  defineTask(SYNC_TASK_NAME, () =>
+    runSyncQueue().then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
+  );
+}
+
+export const backgroundRunner: BackgroundRunner = {
+  async startRecordingService() {
+    if (recordingService === null) return;
+    recordingTask ??= new Promise((resolve) => {
+      finishRecordingTask = resolve;
+    });
+    await recordingService.start();
+
+    // A refusal only hides the notification. The prompt causes a lifecycle event, and so a start.
+    if (hasRequestedNotificationPermission) return;
+    hasRequestedNotificationPermission = true;
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+  },
+  stopRecordingService() {
+    finishRecordingTask?.();
+    recordingTask = undefined;
+  },
+  scheduleBackgroundSync: () =>
+    registerTaskAsync(SYNC_TASK_NAME, { minimumInterval: SYNC_INTERVAL_MINUTES }),
+};
