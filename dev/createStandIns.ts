@@ -1,3 +1,7 @@
+import {
+  createFakeBackgroundRunner,
+  type FakeBackgroundRunner,
+} from '@/dev/background/fakeBackgroundRunner';
 import { createFakeBilling, type FakeBilling } from '@/dev/billing/fakeBilling';
 import { createFakeShareSheet, type FakeShareSheet } from '@/dev/fakeShareSheet';
 import {
@@ -5,6 +9,7 @@ import {
   type SimulatedBluetooth,
 } from '@/dev/monitor/simulatedBluetooth';
 import { createMemorySettingsStorage, type TextEntries } from '@/dev/storage/memoryStorage';
+import { createFakeWatch, type FakeWatch } from '@/dev/watch/fakeWatch';
 import type { AppServices, DeviceInfo } from '@/types/services';
 
 /** Services that the dev entry takes from the device and that tests supply themselves. */
@@ -13,6 +18,8 @@ type HostService = 'openSqlConnection' | 'createUuid' | 'device' | 'lifecycle';
 /** The fake services with their controls, shared by the dev entry, tests and scripts. */
 export interface StandIns extends Omit<AppServices, HostService> {
   bluetooth: SimulatedBluetooth;
+  watchConnection: FakeWatch;
+  backgroundRunner: FakeBackgroundRunner;
   billing: FakeBilling;
   shareSheet: FakeShareSheet;
 }
@@ -24,6 +31,8 @@ export function createStandIns(
   const bluetooth = createSimulatedBluetooth();
   return {
     bluetooth,
+    watchConnection: createFakeWatch(() => bluetooth.monitor.getEffort()),
+    backgroundRunner: createFakeBackgroundRunner(),
     settingsStorage: createMemorySettingsStorage(entries),
     billing: createFakeBilling(platform, entries),
     shareSheet: createFakeShareSheet(),

@@ -1,6 +1,8 @@
+import type { BackgroundRunner } from '@/types/background';
 import type { Billing } from '@/types/billing';
 import type { BluetoothAdapter } from '@/types/bluetooth';
 import type { SqlConnection } from '@/types/database';
+import type { WatchConnection } from '@/types/watch';
 
 export type Unsubscribe = () => void;
 
@@ -52,4 +54,6 @@ export interface AppServices {
   shareSheet: ShareSheet;
   billing: Billing;
   bluetooth: BluetoothAdapter;
+  watchConnection: WatchConnection;
+  backgroundRunner: BackgroundRunner;
 }

@@ -5,9 +5,11 @@ import { TopTabs } from '@/components/ui/top-tabs';
 import { BillingControls } from '@/dev/control-panel/BillingControls';
 import { MonitorControls } from '@/dev/control-panel/MonitorControls';
 import { StorageControls } from '@/dev/control-panel/StorageControls';
+import { WatchControls } from '@/dev/control-panel/WatchControls';
 import type { DevEnvironment } from '@/dev/devEnvironment';
 
 const TABS = [
+  { label: 'Watch', value: [WatchControls] },
   { label: 'Monitor', value: [MonitorControls] },
   { label: 'Pro', value: [BillingControls] },
   { label: 'Data', value: [StorageControls] },

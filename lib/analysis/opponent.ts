@@ -1,31 +1,28 @@
 import { bisector, mean } from 'd3-array';
 
+import {
+  interpolatePosition,
+  type Position,
+  type PositionAxis,
+  START_POSITION,
+} from '@/lib/analysis/timeline';
 import type { Opponent } from '@/types/plan';
 import type { Stroke } from '@/types/workout';
 
 const SMOOTHED_STROKE_COUNT = 3;
 
-type Position = Pick<Stroke, 't' | 'distanceM'>;
-type Axis = keyof Position;
-
-const START: Position = { t: 0, distanceM: 0 };
-
-function countStrokesUpTo(strokes: readonly Stroke[], axis: Axis, value: number): number {
+function countStrokesUpTo(strokes: readonly Stroke[], axis: PositionAxis, value: number): number {
   return bisector((stroke: Stroke) => stroke[axis]).right(strokes, value);
 }
 
 /** Interpolates between strokes. Past its finish, the opponent continues at its average speed. */
-function findPosition({ workout, strokes }: Opponent, axis: Axis, value: number): Position {
+function findPosition({ workout, strokes }: Opponent, axis: PositionAxis, value: number): Position {
   const finish: Position = { t: workout.durationS, distanceM: workout.distanceM };
   const nextIndex = countStrokesUpTo(strokes, axis, value);
   const isPastFinish = value >= finish[axis];
-  const from = isPastFinish ? START : (strokes[nextIndex - 1] ?? START);
+  const from = isPastFinish ? START_POSITION : (strokes[nextIndex - 1] ?? START_POSITION);
   const to = isPastFinish ? finish : (strokes[nextIndex] ?? finish);
-  const fraction = (value - from[axis]) / (to[axis] - from[axis]);
-  return {
-    t: from.t + fraction * (to.t - from.t),
-    distanceM: from.distanceM + fraction * (to.distanceM - from.distanceM),
-  };
+  return interpolatePosition(from, to, axis, value);
 }
 
 export function getOpponentDistanceAt(opponent: Opponent, elapsedS: number): number {

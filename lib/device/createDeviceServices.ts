@@ -3,19 +3,26 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { createMMKV } from 'react-native-mmkv';
 
 import { appLifecycle } from '@/lib/device/appLifecycle';
+import { backgroundRunner } from '@/lib/device/backgroundRunner';
 import { createBluetoothAdapter } from '@/lib/device/bluetoothAdapter';
 import { deviceInfo } from '@/lib/device/deviceInfo';
 import { shareSheet } from '@/lib/device/shareSheet';
+import { createStoreBilling } from '@/lib/device/storeBilling';
+import { watchConnection } from '@/lib/device/watchConnection';
 import type { AppServices } from '@/types/services';
 
 export function createDeviceServices(): AppServices {
+  const settingsStorage = createMMKV({ id: 'pacelane' });
   return {
     openSqlConnection: () => openDatabaseAsync('pacelane.db'),
     createUuid: randomUUID,
     device: deviceInfo,
     lifecycle: appLifecycle,
-    settingsStorage: createMMKV({ id: 'pacelane' }),
+    settingsStorage,
     shareSheet,
     bluetooth: createBluetoothAdapter(),
+    billing: createStoreBilling(settingsStorage),
+    watchConnection,
+    backgroundRunner,
   };
 }

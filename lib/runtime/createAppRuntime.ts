@@ -4,6 +4,7 @@ import {
 } from '@/lib/billing/entitlementManager';
 import { openDatabase } from '@/lib/db/database';
 import { createWorkoutWriter, type WorkoutWriter } from '@/lib/db/workoutWriter';
+import { createWatchReceiver, type WatchReceiver } from '@/lib/heart-rate/watchReceiver';
 import { createWorkoutAnalyzer, type WorkoutAnalyzer } from '@/lib/insights/workoutAnalyzer';
 import { createMonitorConnection } from '@/lib/monitor/monitorConnection';
 import { createSavedPlans, type SavedPlans } from '@/lib/plans/savedPlans';
@@ -22,6 +23,7 @@ export interface AppRuntime {
   entitlement: EntitlementManager;
   workoutAnalyzer: WorkoutAnalyzer;
   monitor: MonitorConnection;
+  watch: WatchReceiver;
   /** Cancels timers and subscriptions without writing, as when the process is killed. */
   dispose(): void;
 }
@@ -33,8 +35,9 @@ export async function createAppRuntime(services: AppServices): Promise<AppRuntim
   const entitlement = createEntitlementManager(services);
   const workoutAnalyzer = createWorkoutAnalyzer({ database, workoutWriter });
   const monitor = createMonitorConnection({ ...services, settings });
+  const watch = createWatchReceiver({ ...services, settings, platform: services.device.platform });
 
-  const parts = { monitor, workoutAnalyzer, entitlement };
+  const parts = { watch, monitor, workoutAnalyzer, entitlement };
   // Last, so that every part has subscribed before the first monitor event.
   monitor.reconnect();
   return {
