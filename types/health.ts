@@ -18,7 +18,7 @@ export interface AppleHealthWorkout extends TimeRange {
 /** `isOwn` is true for an entry that this app wrote. */
 export type AppleHealthEntry<Value> = Value & { isOwn: boolean };
 
-/** HealthKit. A rejection's `code` is the `HKError.Code` as text, where HealthKit gave one. */
+/** HealthKit. A rejection's message includes the `NSError` description, if there is one. */
 export interface AppleHealthStore {
   kind: 'appleHealth';
   isAvailable(): Promise<boolean>;
@@ -56,8 +56,8 @@ export interface HealthConnectPermission {
 /** Health Connect. A rejection's `code` is that of react-native-health-connect. */
 export interface HealthConnectStore {
   kind: 'healthConnect';
-  /** False when Health Connect is missing or needs an update. */
-  isAvailable(): Promise<boolean>;
+  /** 1 is unavailable, 2 is update required and 3 is available. */
+  getSdkStatus(): Promise<number>;
   /** Must precede every call below in each process. */
   initialize(): Promise<unknown>;
   requestPermissions(permissions: HealthConnectPermission[]): Promise<unknown>;
