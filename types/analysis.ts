@@ -1,6 +1,7 @@
 import type { PieceTarget } from '@/types/plan';
 import type { Split, Stroke, Workout } from '@/types/workout';
 import type { DateRange } from '@/utils/calendar';
+import type { LocalDate } from '@/utils/localTime';
 
 /** The fields of a stroke that analysis reads. */
 export type StrokeSample = Pick<
@@ -71,8 +72,11 @@ export interface AnalyzedWorkout extends WorkoutAnalysis {
 
 export type TrendUnit = 'week' | 'month';
 
-export interface TrendPeriod extends DateRange {
+interface TrainingTotals {
   distanceM: number;
   durationS: number;
   workoutCount: number;
 }
+
+export type DayTotals = TrainingTotals & { localDate: LocalDate };
+export type TrendPeriod = TrainingTotals & DateRange;

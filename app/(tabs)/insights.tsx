@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { InsightsScreen as default } from '@/components/insights/InsightsScreen';

@@ -1,14 +1,13 @@
 import { group } from 'd3-array';
 
 import { EFFORT_STANDARDS, getEffortSpeed } from '@/lib/analysis/effortStandards';
-import { listSampleRuns, type Position } from '@/lib/analysis/sampleRuns';
+import { listSampleRuns } from '@/lib/analysis/sampleRuns';
+import { START_POSITION } from '@/lib/analysis/timeline';
 import { findBestWindow, type IndexedRun, indexRun } from '@/lib/analysis/windowSearch';
 import type { AnalysisInput, BestEffort, EffortStandard } from '@/types/analysis';
 import type { PieceTarget } from '@/types/plan';
 import type { Workout } from '@/types/workout';
 import { truncateToTenth } from '@/utils/math';
-
-const ORIGIN: Position = { t: 0, distanceM: 0 };
 
 type Totals = Pick<Workout, 'distanceM' | 'durationS'>;
 
@@ -38,13 +37,13 @@ function createContinuousPiece(input: AnalysisInput): Piece {
   return {
     scope: 'workout',
     result: isWholePiece(input) ? workout : null,
-    runs: listSampleRuns(strokes, ORIGIN, finish).map(indexRun),
+    runs: listSampleRuns(strokes, START_POSITION, finish).map(indexRun),
   };
 }
 
 function listIntervalPieces({ workout, splits, strokes }: AnalysisInput): Piece[] {
   const strokesByInterval = group(strokes, (stroke) => stroke.intervalIndex);
-  let finish = ORIGIN;
+  let finish = START_POSITION;
   return splits.map((split) => {
     const start = finish;
     finish = { t: start.t + split.durationS, distanceM: start.distanceM + split.distanceM };

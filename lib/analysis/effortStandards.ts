@@ -1,3 +1,4 @@
+import { getAveragePace } from '@/lib/analysis/pace';
 import type { BestEffort, EffortKey, EffortStandard } from '@/types/analysis';
 
 function createDistanceStandard(distanceM: number, label: string): EffortStandard {
@@ -45,4 +46,9 @@ export function getEffortTotals({ key, value }: BestEffort): {
 export function getEffortSpeed(effort: BestEffort): number {
   const { distanceM, durationS } = getEffortTotals(effort);
   return distanceM / durationS;
+}
+
+export function getEffortPace(effort: BestEffort): number {
+  const { distanceM, durationS } = getEffortTotals(effort);
+  return getAveragePace(distanceM, durationS);
 }

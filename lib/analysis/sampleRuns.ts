@@ -1,9 +1,8 @@
+import type { Position } from '@/lib/analysis/timeline';
 import type { StrokeSample } from '@/types/analysis';
 
 // No stroke covers this distance, even with the flywheel running down after it.
 const MAX_STROKE_DISTANCE_M = 50;
-
-export type Position = Pick<StrokeSample, 't' | 'distanceM'>;
 
 /** Samples with no rest or stopped clock between them. Both series strictly increase. */
 export interface SampleRun {

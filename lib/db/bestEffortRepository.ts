@@ -1,6 +1,4 @@
-import { index } from 'd3-array';
-
-import { EFFORT_STANDARDS, getEffortSpeed } from '@/lib/analysis/effortStandards';
+import { EFFORT_STANDARDS, getEffortSpeed, STANDARD_2K } from '@/lib/analysis/effortStandards';
 import { createPlaceholders, replaceRows, WORKOUT_KEY_BY_ID } from '@/lib/db/sql';
 import { selectWorkouts } from '@/lib/db/workoutRepository';
 import type { BestEffort, EffortKey, PersonalBest } from '@/types/analysis';
@@ -53,7 +51,7 @@ function selectPersonalBests(
       `WHERE id IN (${createPlaceholders(rows.length)})`,
       rows.map((row) => row.workoutId),
     );
-    const workoutsById = Object.fromEntries(index(workouts, (workout) => workout.id));
+    const workoutsById = Object.fromEntries(workouts.map((workout) => [workout.id, workout]));
     return rows.map(({ workoutId, ...effort }) => ({
       ...effort,
       workout: workoutsById[workoutId],
@@ -78,12 +76,14 @@ export function listBestProgression(database: Database, key: EffortKey): Promise
   return selectPersonalBests(database, PROGRESSION_SQL, [key]);
 }
 
-export async function hasWholeWorkoutEffort(reader: SqlReader, key: EffortKey): Promise<boolean> {
-  const row = await reader.getFirstAsync(
-    `SELECT 1 FROM bestEfforts WHERE "key" = ? AND scope = 'workout' LIMIT 1`,
-    [key],
+/** The best 2k of any scope, or null until a whole 2,000 m workout has been completed. */
+export function findBandBaseEffort(reader: SqlReader): Promise<BestEffort | null> {
+  return reader.getFirstAsync<BestEffort>(
+    `SELECT "key", value, scope FROM bestEfforts
+     WHERE "key" = (SELECT "key" FROM bestEfforts WHERE "key" = ? AND scope = 'workout' LIMIT 1)
+     ${RANK_ORDER} LIMIT 1`,
+    [STANDARD_2K.key],
   );
-  return row !== null;
 }
 
 export function listBestEfforts(reader: SqlReader, workoutId: string): Promise<BestEffort[]> {

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { QueryContent } from '@/components/insights/QueryContent';
+import { useToday } from '@/lib/hooks/useToday';
+import { useWorkoutDateRange } from '@/lib/hooks/useWorkoutDateRange';
+import type { DateRange } from '@/utils/calendar';
+
+interface HistoryRangeContentProps {
+  subject: string;
+  emptyState: ReactElement;
+  children: (historyRange: DateRange) => ReactElement;
+}
+
+/** Supplies the dates that a tab can page through, from the first workout until today. */
+export function HistoryRangeContent({
+  subject,
+  emptyState,
+  children,
+}: HistoryRangeContentProps): ReactElement {
+  const today = useToday();
+  return (
+    <QueryContent query={useWorkoutDateRange()} subject={subject}>
+      {(range) =>
+        // A workout rowed in a time zone further east can be dated after today.
+        range === null
+          ? emptyState
+          : children({ from: range.from, to: range.to > today ? range.to : today })
+      }
+    </QueryContent>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { ZoneBars } from '@/components/insights/ZoneBars';
+import { Card, CardHeading } from '@/components/ui/card';
+import { getZoneLowerBounds, getZoneTimes } from '@/lib/analysis/heartRateZones';
+import { getMaxHeartRate } from '@/lib/analysis/maxHeartRate';
+import { useWorkoutAnalysis } from '@/lib/hooks/useWorkoutAnalysis';
+import { useIsPro } from '@/stores/entitlementStore';
+import { useSettingsStore } from '@/stores/settingsStore';
+import type { Workout } from '@/types/workout';
+
+/** Renders nothing for a free user or a workout without heart rate. */
+export function WorkoutZonesCard({ workout }: { workout: Workout }): ReactElement | null {
+  const isPro = useIsPro();
+  const maxHr = useSettingsStore(getMaxHeartRate);
+  const histogram = useWorkoutAnalysis(workout.id).data?.heartRateHistogram;
+  if (!isPro || !histogram) return null;
+
+  const lowerBounds = getZoneLowerBounds(maxHr);
+  return (
+    <Card>
+      <CardHeading title="Heart-rate zones" detail={`max ${maxHr} bpm`} />
+      <ZoneBars
+        zoneTimes={getZoneTimes([histogram], workout.durationS, lowerBounds)}
+        lowerBounds={lowerBounds}
+      />
+    </Card>
+  );
+}

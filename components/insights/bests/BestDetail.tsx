@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { EffortRow } from '@/components/insights/bests/EffortRow';
+import {
+  formatEffortScope,
+  formatEffortValue,
+  formatImprovement,
+  formatStandardName,
+} from '@/components/insights/bests/formatEffort';
+import { ProgressionCard } from '@/components/insights/bests/ProgressionCard';
+import { EmptyTab } from '@/components/insights/EmptyTab';
+import { QueryContent } from '@/components/insights/QueryContent';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ListSection } from '@/components/ui/list-section';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Stat } from '@/components/ui/stat';
+import { Text } from '@/components/ui/text';
+import { getEffortPace } from '@/lib/analysis/effortStandards';
+import { useBestProgression } from '@/lib/hooks/useBestProgression';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import type { EffortKey, PersonalBest } from '@/types/analysis';
+import { formatPace } from '@/utils/format';
+import { formatWorkoutStart } from '@/utils/localTime';
+
+function openWorkout({ workout }: PersonalBest): void {
+  router.navigate(`/workout/${workout.id}`);
+}
+
+function CurrentBestCard({ best }: { best: PersonalBest }): ReactElement {
+  const figureSize = useWindowLayout().isNarrow ? 40 : 50;
+  const scope = formatEffortScope(best);
+  return (
+    <Card>
+      <View>
+        <Text variant="caption">{formatWorkoutStart(best.workout, 'EEEE d MMMM yyyy')}</Text>
+        {scope !== null && <Text variant="caption">{scope}</Text>}
+      </View>
+      <View className="flex-row gap-3">
+        <Stat
+          className="grow"
+          size={figureSize}
+          value={formatEffortValue(best)}
+          label={`best ${formatStandardName(best.key)}`}
+        />
+        <Stat
+          className="grow"
+          valueClassName="text-accent"
+          size={figureSize}
+          value={formatPace(getEffortPace(best))}
+          label="average /500 m"
+        />
+      </View>
+      <Button
+        variant="secondary"
+        size="small"
+        label="Open this row"
+        onPress={() => openWorkout(best)}
+      />
+    </Card>
+  );
+}
+
+/** The personal best at one standard, and the bests that it replaced. */
+export function BestDetail({ effortKey }: { effortKey: EffortKey }): ReactElement {
+  const name = formatStandardName(effortKey);
+
+  function renderProgression(progression: PersonalBest[]): ReactElement {
+    if (progression.length === 0) {
+      return (
+        <EmptyTab
+          icon={Trophy}
+          title={`No best ${name} yet`}
+          message="Row one on its own or inside a longer row."
+        />
+      );
+    }
+    return (
+      <ScrollContent>
+        <CurrentBestCard best={progression[0]} />
+        <ProgressionCard progression={progression} />
+        {progression.length > 1 && (
+          <ListSection title="Every best along the way">
+            {progression.map((best) => (
+              <EffortRow
+                key={best.workout.id}
+                best={best}
+                title={formatWorkoutStart(best.workout, 'd MMM yyyy')}
+                detail={formatImprovement(best)}
+                onPress={() => openWorkout(best)}
+              />
+            ))}
+          </ListSection>
+        )}
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <QueryContent query={useBestProgression(effortKey)} subject={`your best ${name}`}>
+      {renderProgression}
+    </QueryContent>
+  );
+}
