@@ -1,3 +1,5 @@
+import type { SyncDestination } from '@/types/sync';
+
 export interface CloudFile {
   name: string;
   sizeBytes: number;
@@ -39,3 +41,23 @@ export interface GoogleAccount {
 
 /** The platform's way into the rower's own cloud storage. */
 export type CloudProvider = ICloudContainer | GoogleAccount;
+
+/** `id` identifies the file to `readFile`, since Google Drive permits duplicate names. */
+export interface ListedCloudFile extends CloudFile {
+  id: string;
+}
+
+/** One flat directory of text files on either provider. Methods reject with a `SyncError`. */
+export interface CloudFileStore extends Pick<
+  SyncDestination,
+  'name' | 'shortName' | 'connect' | 'disconnect'
+> {
+  /** False for iCloud, where App Store guideline 5.1.3 prohibits health data. */
+  allowsHealthData: boolean;
+  listFiles(): Promise<ListedCloudFile[]>;
+  readFile(fileId: string): Promise<string>;
+  /** Creates the file or replaces its content. */
+  writeFile(fileName: string, content: string): Promise<void>;
+  /** Resolves if the file does not exist. */
+  deleteFile(fileName: string): Promise<void>;
+}

@@ -1,0 +1,77 @@
+import { decodeBackup } from '@/lib/export/backupFile';
+import { buildSendContext, createCloudFixture } from '@/tests/fixtures/cloud';
+import { buildRecord } from '@/tests/fixtures/workouts';
+
+const RECORD = buildRecord({ id: 'w1', note: 'Zürich 🚣\r\n--"quoted"' });
+const HEART_RATE_RECORD = buildRecord({
+  id: 'w2',
+  avgHr: 157,
+  maxHr: 181,
+  heartRateSource: 'strap',
+});
+
+describe.each(['ios', 'android'])('on %s', (platform) => {
+  test('names the file by the workout id', async () => {
+    const { destination } = await createCloudFixture(platform);
+
+    await expect(destination.send(RECORD, buildSendContext())).resolves.toBe('w1.json');
+  });
+
+  test('stores the workout with its remote ids', async () => {
+    const { destination, listFiles } = await createCloudFixture(platform);
+    const remoteCopies = [{ destination: 'logbook', accountId: '7', remoteId: '123' }];
+
+    await destination.send(RECORD, buildSendContext({ remoteCopies }));
+
+    expect(decodeBackup(listFiles()[0].content)).toEqual({ record: RECORD, remoteCopies });
+  });
+
+  test('replaces the file on an update', async () => {
+    const { destination, listFiles } = await createCloudFixture(platform);
+    const remoteId = await destination.send(RECORD, buildSendContext());
+
+    await destination.update(
+      remoteId,
+      buildRecord({ id: 'w1', note: 'Edited' }),
+      buildSendContext(),
+    );
+
+    expect(listFiles().map((file) => decodeBackup(file.content).record.workout.note)).toEqual([
+      'Edited',
+    ]);
+  });
+
+  test('removes the file of a send that was never confirmed', async () => {
+    const { destination, listFiles } = await createCloudFixture(platform);
+    await destination.send(RECORD, buildSendContext());
+
+    await destination.remove(await destination.findRemoteId(RECORD.workout));
+
+    expect(listFiles()).toEqual([]);
+  });
+
+  test('counts a missing file as removed', async () => {
+    const { destination } = await createCloudFixture(platform);
+
+    await expect(destination.remove('w1.json')).resolves.toBeUndefined();
+  });
+
+  test('keeps the files on a disconnection', async () => {
+    const { destination, listFiles } = await createCloudFixture(platform);
+    await destination.send(RECORD, buildSendContext());
+
+    await destination.disconnect();
+
+    expect(listFiles()).toHaveLength(1);
+  });
+});
+
+test('omits every heart rate from an iCloud backup', async () => {
+  const { destination, listFiles } = await createCloudFixture('ios');
+
+  await destination.send(HEART_RATE_RECORD, buildSendContext());
+
+  expect(decodeBackup(listFiles()[0].content).record).toEqual(
+    buildRecord({ id: 'w2', heartRateSource: 'strap' }),
+  );
+});
