@@ -1,0 +1,36 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+
+import { StatusPill } from '@/components/live/StatusPill';
+import { useLiveWorkout } from '@/components/live/useLiveWorkout';
+import { getPaceDifferenceS, locatePaceBoat } from '@/lib/analysis/paceBoat';
+
+/** The difference from the target in words or, when there is no pace, the reason. */
+export function PaceStatus(): ReactElement | null {
+  const { phase, piece, opponent, smoothedPace, reconnectDeadlineAt } = useLiveWorkout();
+  if (phase === 'finished') return <StatusPill icon={Flag} label="Row finished" color="accent" />;
+  if (reconnectDeadlineAt !== null) return null;
+  if (phase === 'waiting') return <StatusPill icon={Play} label="Row to start" color="accent" />;
+  if (phase === 'paused') {
+    return piece.target === null ? (
+      <StatusPill icon={Pause} label="Paused. Row to carry on" />
+    ) : (
+      <StatusPill icon={Timer} label="The clock is still running" />
+    );
+  }
+
+  const paceBoat = locatePaceBoat(piece, opponent);
+  if (paceBoat === null || smoothedPace === null) return null;
+  const differenceS = getPaceDifferenceS(smoothedPace, paceBoat.pace);
+  const amount = `${Math.abs(differenceS).toFixed(1)} s`;
+  if (differenceS > 0)
+    return <StatusPill icon={ArrowDown} label={`${amount} slower`} color="pace-behind" />;
+  if (differenceS < 0) return <StatusPill icon={ArrowUp} label={`${amount} faster`} />;
+  return <StatusPill icon={Check} label="On target" />;
+}
