@@ -32,6 +32,8 @@ export type WorkoutIdentity = Pick<
 >;
 
 export interface SendContext {
+  /** The account that the job belongs to. A destination must write to no other. */
+  accountId: string;
   /** The workout's copies at the other destinations. */
   remoteCopies: RemoteCopy[];
   /** The value that an earlier attempt passed to `saveUploadId`. */
@@ -56,10 +58,12 @@ export interface SyncDestination {
   send(record: WorkoutRecord, context: SendContext): Promise<string>;
   update?(remoteId: string, record: WorkoutRecord, context: SendContext): Promise<void>;
   /** Also resolves when the copy does not exist. */
-  remove?(remoteId: string): Promise<void>;
+  remove?(remoteId: string, accountId: string): Promise<void>;
   /** Finds the copy that an unconfirmed `send` may have created, so that it can be removed. */
-  findRemoteId?(workout: WorkoutIdentity): Promise<string | null>;
+  findRemoteId?(workout: WorkoutIdentity, accountId: string): Promise<string | null>;
   getWebUrl?(copy: RemoteCopy): string | null;
+  /** While this is true for a job, the job waits without using an attempt. */
+  isRateLimited?(job: Pick<SyncJob, 'isBacklog'>): boolean;
 }
 
 export type SyncDestinations = Record<DestinationId, SyncDestination>;
@@ -118,6 +122,28 @@ export interface ConnectionStatus extends SyncCounts {
   accountLabel: string | null;
   /** The number of workouts that `sendEarlierWorkouts` would queue. */
   earlierWorkoutCount: number;
+}
+
+export type DeliveryStatus =
+  | 'pending'
+  | 'sending'
+  | 'retrying'
+  | 'sent'
+  | 'imported'
+  | 'failed'
+  | 'needsReconnect'
+  | 'disabled'
+  | 'notSent'
+  | 'tooShort';
+
+/** One workout at one destination, as the screens show it. */
+export interface Delivery {
+  destination: DestinationId;
+  status: DeliveryStatus;
+  job: SyncJob | null;
+  isEnabled: boolean;
+  /** Also true for a send that was attempted but not confirmed. */
+  mayHaveCopy: boolean;
 }
 
 /** Emitted after a commit. `attempted` carries the job as the attempt left it. */
