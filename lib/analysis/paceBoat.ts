@@ -1,5 +1,6 @@
 import { getOpponentDistanceAt, getOpponentPaceAt } from '@/lib/analysis/opponent';
 import { getDistanceAtPace } from '@/lib/analysis/pace';
+import type { LiveWorkout } from '@/types/live';
 import type { Opponent } from '@/types/plan';
 import { countTenths } from '@/utils/math';
 
@@ -38,4 +39,8 @@ export function getPaceDifferenceS(pace: number, targetPace: number): number {
 /** The rule for the orange split. An equal or missing pace is not behind. */
 export function isBehindPace(pace: number | null, targetPace: number | null): boolean {
   return pace !== null && targetPace !== null && getPaceDifferenceS(pace, targetPace) > 0;
+}
+
+export function isBehindTarget({ smoothedPace, piece, opponent }: LiveWorkout): boolean {
+  return isBehindPace(smoothedPace, locatePaceBoat(piece, opponent)?.pace ?? null);
 }
