@@ -1,0 +1,64 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+
+import { joinNames } from '@/components/sync/joinNames';
+import { showToast } from '@/components/ui/toast';
+import { useRuntime } from '@/lib/hooks/useRuntime';
+import { DESTINATION_IDS, type SyncDestinations, type SyncJob } from '@/types/sync';
+
+// Longer than Strava usually takes to process an upload, so that one toast covers a workout.
+const BATCH_DURATION_MS = 3000;
+
+function isReportable({ operation, state, isBacklog }: SyncJob): boolean {
+  return !isBacklog && (state === 'failed' || (state === 'sent' && operation === 'send'));
+}
+
+function showBatchToast(jobs: readonly SyncJob[], destinations: SyncDestinations): void {
+  const failedJobs = jobs.filter(({ state }) => state === 'failed');
+  const reportedJobs = failedJobs.length > 0 ? failedJobs : jobs;
+  const names = joinNames(
+    DESTINATION_IDS.filter((id) => reportedJobs.some(({ destination }) => destination === id)).map(
+      (id) => destinations[id].shortName,
+    ),
+  );
+  if (failedJobs.length === 0) {
+    showToast({ type: 'success', title: `Sent to ${names}` });
+    return;
+  }
+  const action = failedJobs.some(({ errorKind }) => errorKind === 'reconnect')
+    ? 'Reconnect'
+    : 'Retry';
+  showToast({
+    type: 'error',
+    title: `Couldn’t send to ${names}`,
+    message: `Your rows are safe. ${action} in Apps & Devices.`,
+  });
+}
+
+/** Reports finished and failed sends, except over Live. */
+export function SyncToasts(): null {
+  const { sync } = useRuntime();
+  const isLiveVisible = usePathname() === '/live';
+
+  useEffect(() => {
+    if (isLiveVisible) return undefined;
+    const batch: SyncJob[] = [];
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = sync.subscribe((event) => {
+      if (event.type !== 'attempted' || !isReportable(event.job)) return;
+      if (batch.length === 0) {
+        timer = setTimeout(
+          () => showBatchToast(batch.splice(0), sync.destinations),
+          BATCH_DURATION_MS,
+        );
+      }
+      batch.push(event.job);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [sync, isLiveVisible]);
+
+  return null;
+}
