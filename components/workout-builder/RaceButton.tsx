@@ -1,0 +1,30 @@
+import Flag from 'lucide-react-native/icons/flag';
+import type { ComponentProps, ReactElement } from 'react';
+
+import type { Button } from '@/components/ui/button';
+import { StartWorkoutButton } from '@/components/workout-builder/StartWorkoutButton';
+import { useHasStrokes } from '@/lib/hooks/useHasStrokes';
+import { createRacePlan } from '@/lib/plans/racePlan';
+import type { Workout } from '@/types/workout';
+
+interface RaceButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'className'> {
+  workout: Workout;
+  onNavigate?: () => void;
+}
+
+/** Renders nothing for a workout that the pace boat cannot replay. */
+export function RaceButton({ workout, ...props }: RaceButtonProps): ReactElement | null {
+  const { data: hasStrokes } = useHasStrokes(workout.id);
+  const plan = createRacePlan(workout);
+  if (plan === null || !hasStrokes) return null;
+  return (
+    <StartWorkoutButton
+      label="Race this row"
+      variant="outline"
+      icon={Flag}
+      plan={plan}
+      opponentWorkout={workout}
+      {...props}
+    />
+  );
+}

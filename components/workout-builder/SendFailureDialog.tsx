@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AlertDialog } from '@/components/ui/alert-dialog';
+import type { CommandFailureReason } from '@/lib/monitor/commandError';
+
+export type SendFailureReason = CommandFailureReason | 'unknown';
+
+const FAILURE_TEXTS: Record<SendFailureReason, { title: string; message: string }> = {
+  notConnected: {
+    title: 'Your rower isn’t connected',
+    message: 'Wake the monitor and connect to it, then start again.',
+  },
+  refused: {
+    title: 'The monitor didn’t take the workout',
+    message: 'Let the flywheel stop, press Menu on the monitor, then try again.',
+  },
+  timeout: {
+    title: 'The monitor didn’t answer',
+    message: 'Check that it’s awake and close by, then try again.',
+  },
+  unknown: {
+    title: 'The workout wasn’t sent',
+    message: 'Nothing has been lost. Try again.',
+  },
+};
+
+interface SendFailureDialogProps {
+  reason: SendFailureReason;
+  onRetry: () => void;
+  onClose: () => void;
+  onNavigate?: () => void;
+}
+
+export function SendFailureDialog({
+  reason,
+  onRetry,
+  onClose,
+  onNavigate,
+}: SendFailureDialogProps): ReactElement {
+  function openConnect(): void {
+    onClose();
+    onNavigate?.();
+    router.navigate('/connect');
+  }
+
+  return (
+    <AlertDialog
+      isOpen
+      {...FAILURE_TEXTS[reason]}
+      confirmLabel={reason === 'notConnected' ? 'Connect' : 'Try again'}
+      onConfirm={reason === 'notConnected' ? openConnect : onRetry}
+      onCancel={onClose}
+    />
+  );
+}
