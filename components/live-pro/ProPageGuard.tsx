@@ -32,7 +32,7 @@ export function ProPageGuard({ title, message, children }: ProPageGuardProps): R
   return (
     <LivePageLayout panel={isLandscape ? landscapePanel : <SplitStatRow />}>
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow justify-center py-2">
-        <ProLockedCard title={title} message={message} />
+        <ProLockedCard title={title} message={`${message} Your row keeps recording.`} />
       </ScrollView>
     </LivePageLayout>
   );

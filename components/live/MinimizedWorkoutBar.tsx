@@ -5,15 +5,11 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LiveCaption } from '@/components/live/LiveCaption';
-import {
-  getDistanceStat,
-  getSplitStat,
-  getTimeStat,
-  isBehindTarget,
-} from '@/components/live/liveStats';
+import { getDistanceStat, getSplitStat, getTimeStat } from '@/components/live/liveStats';
 import { formatLiveStatus, formatLiveTitle } from '@/components/live/liveText';
 import { Icon } from '@/components/ui/icon';
 import { Stat } from '@/components/ui/stat';
+import { isBehindTarget } from '@/lib/analysis/paceBoat';
 import { GUTTER } from '@/lib/theme/tokens';
 import { useLiveWorkoutStore } from '@/stores/liveWorkoutStore';
 import type { LiveWorkout } from '@/types/live';

@@ -12,15 +12,13 @@ import {
   getWattsStat,
   type LiveStat,
 } from '@/components/live/liveStats';
-import { formatCountdown } from '@/components/live/liveText';
+import { formatCountdown, formatNextInterval } from '@/components/live/liveText';
 import { StatusPill } from '@/components/live/StatusPill';
 import { useLiveWorkout } from '@/components/live/useLiveWorkout';
 import { Card } from '@/components/ui/card';
 import type { LiveInterval } from '@/types/live';
-import type { PlannedInterval } from '@/types/plan';
 import type { Split } from '@/types/workout';
 import { formatMeters, formatPace, formatPreciseDuration } from '@/utils/format';
-import { formatPieceTarget } from '@/utils/formatWorkout';
 
 function getResultStats({ distanceM, durationS, pace }: Split): LiveStat[] {
   const longestValue = '100:00.0';
@@ -29,11 +27,6 @@ function getResultStats({ distanceM, durationS, pace }: Split): LiveStat[] {
     { value: formatPreciseDuration(durationS), label: 'time', longestValue },
     { value: formatPace(pace), label: 'average split', longestValue },
   ];
-}
-
-function formatNextInterval(next: PlannedInterval): string {
-  const paceText = next.targetPace === null ? '' : ` at ${formatPace(next.targetPace)}`;
-  return `Next: ${formatPieceTarget(next)}${paceText}`;
 }
 
 /** The Split view during an interval's rest. */

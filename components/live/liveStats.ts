@@ -1,5 +1,5 @@
 import { getAveragePace } from '@/lib/analysis/pace';
-import { isBehindPace, locatePaceBoat } from '@/lib/analysis/paceBoat';
+import { isBehindTarget } from '@/lib/analysis/paceBoat';
 import {
   getProjectionTarget,
   getRemainingTarget,
@@ -29,8 +29,8 @@ export function createIntegerStat(value: number | null, label: string): LiveStat
   return { value: value === null ? NO_VALUE : formatInteger(value), label, longestValue: '000' };
 }
 
-export function isBehindTarget({ smoothedPace, piece, opponent }: LiveWorkout): boolean {
-  return isBehindPace(smoothedPace, locatePaceBoat(piece, opponent)?.pace ?? null);
+export function createPaceStat(pace: number | null, label: string): LiveStat {
+  return { value: formatPace(pace), label, longestValue: '10:00.0' };
 }
 
 export function getSplitColor(workout: LiveWorkout): ColorToken {
@@ -68,8 +68,7 @@ export function getTimeStat({ piece }: LiveWorkout): LiveStat {
 }
 
 export function getAveragePaceStat({ piece }: LiveWorkout): LiveStat {
-  const value = formatPace(getAveragePace(piece.distanceM, piece.elapsedS));
-  return { value, label: 'average split', longestValue: '10:00.0' };
+  return createPaceStat(getAveragePace(piece.distanceM, piece.elapsedS), 'average split');
 }
 
 /** An open-ended piece has no remainder, so it shows its stroke count. */

@@ -1,6 +1,8 @@
+import { locatePaceBoat } from '@/lib/analysis/paceBoat';
 import { getRemainingTarget } from '@/lib/analysis/pieceProgress';
 import type { LiveInterval, LiveWorkout } from '@/types/live';
-import { formatDuration, joinDetails } from '@/utils/format';
+import type { PlannedInterval } from '@/types/plan';
+import { formatDuration, formatPace, joinDetails } from '@/utils/format';
 import { formatPieceTarget, WORKOUT_TYPE_LABELS } from '@/utils/formatWorkout';
 
 /** Rounds up, so that "0:00" appears only when the time is over. */
@@ -32,4 +34,17 @@ export function formatLiveStatus({ phase, piece, interval }: LiveWorkout): strin
   if (piece.target !== null)
     return `${formatPieceTarget(getRemainingTarget(piece, piece.target))} to go`;
   return phase === 'paused' ? 'Paused' : formatDuration(piece.elapsedS);
+}
+
+/** "/500 m · target 2:00.0" */
+export function formatSplitCaption({ piece, opponent }: LiveWorkout): string {
+  const paceBoat = locatePaceBoat(piece, opponent);
+  const referenceName = opponent === null ? 'target' : 'past row';
+  return joinDetails(['/500 m', paceBoat && `${referenceName} ${formatPace(paceBoat.pace)}`]);
+}
+
+/** "Next: 500 m at 1:50.0" */
+export function formatNextInterval(next: PlannedInterval): string {
+  const paceText = next.targetPace === null ? '' : ` at ${formatPace(next.targetPace)}`;
+  return `Next: ${formatPieceTarget(next)}${paceText}`;
 }

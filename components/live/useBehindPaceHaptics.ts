@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 
-import { isBehindTarget } from '@/components/live/liveStats';
+import { isBehindTarget } from '@/lib/analysis/paceBoat';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 
 const MIN_HAPTIC_INTERVAL_S = 20;

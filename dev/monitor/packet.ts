@@ -1,5 +1,5 @@
-import { convertWattsToCaloriesPerHour } from '@/dev/monitor/strokeModel';
 import { EPSILON, type Totals } from '@/dev/monitor/workoutCounters';
+import { convertWattsToCaloriesPerHour } from '@/lib/analysis/energy';
 import { getAverageWatts, PACE_DISTANCE_M } from '@/lib/analysis/pace';
 
 export const INTERVAL_TYPE_CODES = { time: 0, distance: 1, rest: 2 };

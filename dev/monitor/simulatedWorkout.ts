@@ -4,7 +4,6 @@ import type { SimulatedPacket } from '@/dev/monitor/packet';
 import type { MonitorProgram } from '@/dev/monitor/program';
 import { WORKOUT_STATE_CODES } from '@/dev/monitor/statusPackets';
 import {
-  convertWattsToCaloriesPerHour,
   createForceCurve,
   sampleDriftingPace,
   sampleStroke,
@@ -13,6 +12,7 @@ import {
 import { encodeForceCurve, encodeStroke, encodeStrokePower } from '@/dev/monitor/strokePackets';
 import { EPSILON, WorkoutCounters } from '@/dev/monitor/workoutCounters';
 import { createRandom, type Random } from '@/dev/random';
+import { convertWattsToCaloriesPerHour } from '@/lib/analysis/energy';
 
 const DEFAULT_PACE = 122;
 const REST_PACE = 200;

@@ -8,8 +8,6 @@ const DRIFT_PERIOD_STROKES = 70;
 const PACE_NOISE_S = 0.7;
 const FORCE_SAMPLES_PER_S = 55;
 const AVERAGE_TO_PEAK_FORCE_RATIO = 0.56;
-const CALORIES_PER_WATT_HOUR = 3.4416;
-const RESTING_CALORIES_PER_HOUR = 300;
 
 export interface SimulatedStroke {
   pace: number;
@@ -24,10 +22,6 @@ export interface SimulatedStroke {
   peakForceLbf: number;
   /** The fraction of the drive at which the force peaks. */
   peakFraction: number;
-}
-
-export function convertWattsToCaloriesPerHour(watts: number): number {
-  return watts * CALORIES_PER_WATT_HOUR + RESTING_CALORIES_PER_HOUR;
 }
 
 /** Starts faster than `targetPace`, so that both the pace and the lead swing either side of it. */

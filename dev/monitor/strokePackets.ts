@@ -1,6 +1,7 @@
 import { createPacket, type Field, type SimulatedPacket } from '@/dev/monitor/packet';
-import { convertWattsToCaloriesPerHour, type SimulatedStroke } from '@/dev/monitor/strokeModel';
+import type { SimulatedStroke } from '@/dev/monitor/strokeModel';
 import type { Totals, WorkoutCounters } from '@/dev/monitor/workoutCounters';
+import { convertWattsToCaloriesPerHour } from '@/lib/analysis/energy';
 
 const SAMPLES_PER_FRAGMENT = 9;
 const NO_WORK = 0xffff;

@@ -5,6 +5,16 @@ import type { Opponent, WorkoutPlan } from '@/types/plan';
 
 export const PLAN_2K: WorkoutPlan = { type: 'distance', targetValue: 2000, targetPace: 120 };
 
+export const INTERVAL_PLAN: WorkoutPlan = {
+  type: 'intervals',
+  intervals: [112, 110, 108, 106].map((targetPace) => ({
+    type: 'distance',
+    targetValue: 500,
+    restDurationS: 60,
+    targetPace,
+  })),
+};
+
 export function setSimulator(app: AppDriver, controls: Partial<SimulatorControls>): Promise<void> {
   return app.environment.evaluate(
     ({ standIns }, changes) => standIns.bluetooth.store.setState(changes),

@@ -1,0 +1,108 @@
+import type { AppDriver } from '@/scripts/screenshots/appDriver';
+import type { Scenario } from '@/scripts/screenshots/scenario';
+import {
+  INTERVAL_PLAN,
+  PLAN_2K,
+  rowForSeconds,
+  sendWorkout,
+  setSimulator,
+} from '@/scripts/screenshots/steps/rowing';
+import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
+import type { WorkoutPlan } from '@/types/plan';
+
+const JUST_ROW: WorkoutPlan = { type: 'justRow', targetPace: null };
+
+async function rowWorkout(
+  app: AppDriver,
+  plan: WorkoutPlan,
+  durationS: number,
+  fixedPace: number | null = null,
+): Promise<void> {
+  await sendWorkout(app, plan);
+  await rowForSeconds(app, durationS, fixedPace);
+}
+
+function fillDisk(app: AppDriver): Promise<void> {
+  return app.environment.evaluate(({ sqlConnection }) =>
+    sqlConnection.store.setState({ isDiskFull: true }),
+  );
+}
+
+const splitScenarios: Omit<Scenario, 'screen'>[] = [
+  {
+    state: 'behind',
+    viewports: ALL_VIEWPORTS,
+    async prepare(app) {
+      await setSimulator(app, { hasHeartRateStrap: true });
+      await rowWorkout(app, PLAN_2K, 302, 125.2);
+    },
+  },
+  { state: 'on-pace', prepare: (app) => rowWorkout(app, PLAN_2K, 298, 118.4) },
+  { state: 'waiting', prepare: (app) => sendWorkout(app) },
+  {
+    state: 'interval-work',
+    viewports: ['phone', 'smallPhone'],
+    prepare: (app) => rowWorkout(app, INTERVAL_PLAN, 225),
+  },
+  {
+    state: 'interval-rest',
+    viewports: ALL_VIEWPORTS,
+    prepare: (app) => rowWorkout(app, INTERVAL_PLAN, 300),
+  },
+  {
+    state: 'paused',
+    async prepare(app) {
+      await rowWorkout(app, JUST_ROW, 420);
+      await setSimulator(app, { isPaused: true });
+      await rowForSeconds(app, 15);
+    },
+  },
+  {
+    state: 'longest-values',
+    viewports: ['phone', 'smallPhone', 'landscape'],
+    async prepare(app) {
+      await setSimulator(app, { hasHeartRateStrap: true });
+      await rowWorkout(app, { type: 'time', targetValue: 35_999, targetPace: 120 }, 3700);
+      await rowForSeconds(app, 15, 600);
+    },
+  },
+  {
+    state: 'reconnecting',
+    viewports: ['phone', 'smallPhone', 'landscape'],
+    async prepare(app) {
+      await rowWorkout(app, PLAN_2K, 298);
+      await setSimulator(app, { isInRange: false });
+      await app.waitForText('Reconnecting');
+    },
+  },
+  {
+    state: 'storage-failing',
+    async prepare(app) {
+      await fillDisk(app);
+      await rowWorkout(app, PLAN_2K, 298);
+      await app.waitForText('Can’t save to this device');
+    },
+  },
+  {
+    state: 'finished-unsaved',
+    async prepare(app) {
+      await fillDisk(app);
+      await rowWorkout(app, PLAN_2K, 500);
+      await app.waitForText('Save again');
+    },
+  },
+  { state: 'no-row', prepare: (app) => app.openRoute('/live') },
+];
+
+export const scenarios: Scenario[] = [
+  ...splitScenarios.map((scenario) => ({ screen: 'live-split', isDarkOnly: true, ...scenario })),
+  {
+    screen: 'live-split',
+    state: 'minimised',
+    viewports: ['phone', 'smallPhone', 'landscape'],
+    async prepare(app) {
+      await rowWorkout(app, PLAN_2K, 302, 125.2);
+      await app.pressControl('Minimise');
+    },
+  },
+];
