@@ -6,7 +6,8 @@ import type { WatchAvailability, WatchConnection, WatchEvent } from '@/types/wat
 import { createEmitter } from '@/utils/emitter';
 
 const SAMPLE_INTERVAL_MS = 2000;
-const WORKOUT_TIMEOUT_MS = 5 * 60_000;
+const WORKOUT_TIMEOUT_MS = 300_000;
+const STOP_DELAY_MS = 10_000;
 
 export interface FakeWatchState {
   availability: WatchAvailability;
@@ -33,7 +34,7 @@ export function createFakeWatch(getEffort: () => number): FakeWatch {
     lastPhoneMessage: null,
   }));
   let sampleTimer: ReturnType<typeof setInterval> | undefined;
-  let workoutDeadlineAt = 0;
+  let stopAt = 0;
 
   function isReachable(): boolean {
     const { availability, isOutOfRange } = store.getState();
@@ -49,7 +50,7 @@ export function createFakeWatch(getEffort: () => number): FakeWatch {
     if (sensor.reportedHr !== null)
       sendToPhone({ type: 'heartRate', bpm: sensor.reportedHr, sampledAt: Date.now() });
     sendToPhone({ type: 'ping' });
-    if (Date.now() > workoutDeadlineAt) store.setState({ isRunning: false });
+    if (Date.now() >= stopAt) store.setState({ isRunning: false });
   }
 
   store.subscribe((state, previousState) => {
@@ -58,7 +59,7 @@ export function createFakeWatch(getEffort: () => number): FakeWatch {
     if (state.isRunning === previousState.isRunning) return;
     clearInterval(sampleTimer);
     if (!state.isRunning) return;
-    workoutDeadlineAt = Date.now() + WORKOUT_TIMEOUT_MS;
+    stopAt = Date.now() + WORKOUT_TIMEOUT_MS;
     sampleTimer = setInterval(sendSample, SAMPLE_INTERVAL_MS);
     store.setState({ lastPhoneMessage: null });
   });
@@ -76,12 +77,9 @@ export function createFakeWatch(getEffort: () => number): FakeWatch {
       const { isRunning, lastPhoneMessage } = store.getState();
       if (!isRunning) return;
       const message: PhoneMessage = JSON.parse(text);
-      if (message.type === 'workout') workoutDeadlineAt = Date.now() + WORKOUT_TIMEOUT_MS;
-      const hasWorkoutEnded = message.type === 'idle' && lastPhoneMessage?.type === 'workout';
-      store.setState({
-        lastPhoneMessage: message,
-        isRunning: !hasWorkoutEnded && message.type !== 'disabled',
-      });
+      if (message.type === 'workout') stopAt = Date.now() + WORKOUT_TIMEOUT_MS;
+      else if (lastPhoneMessage?.type === 'workout') stopAt = Date.now() + STOP_DELAY_MS;
+      store.setState({ lastPhoneMessage: message, isRunning: message.type !== 'disabled' });
     },
   };
 }
