@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { getDefaultSplitLength } from '@/lib/analysis/splits';
 import { MonitorCommandError } from '@/lib/monitor/commandError';
 import { createWorkoutRequests, TERMINATE_REQUEST } from '@/lib/monitor/csafe/requests';
 import type { MonitorLink } from '@/lib/monitor/monitorLink';
@@ -69,7 +70,7 @@ export function createWorkoutCommands(link: MonitorLink): WorkoutCommands {
 
   async function loadPlan(plan: WorkoutPlan): Promise<void> {
     if (!isReady()) await waitForStatus(isReady, READY_TIMEOUT_MS);
-    for (const { contents, commandIds } of createWorkoutRequests(plan)) {
+    for (const { contents, commandIds } of createWorkoutRequests(plan, getDefaultSplitLength)) {
       const response = await link.sendRequest(contents);
       if (!response.isAccepted || response.isOffline || response.data.join() !== commandIds.join())
         throw new MonitorCommandError(

@@ -1,4 +1,3 @@
-import { getDefaultSplitLength } from '@/lib/analysis/splits';
 import { encodeFrame, MAX_FRAME_LENGTH } from '@/lib/monitor/csafe/framing';
 import { DurationType, IntervalType, MonitorWorkoutType } from '@/types/monitorEnums';
 import type { PieceTarget, PlannedInterval, WorkoutPlan } from '@/types/plan';
@@ -28,6 +27,9 @@ export interface ConfigurationRequest {
   commandIds: number[];
 }
 
+/** In the units of `target.targetValue`. */
+type GetSplitLength = (target: PieceTarget) => number;
+
 const CONFIGURE: Command = { id: COMMAND_IDS.configure, data: [0x01] };
 const PREPARE_TO_ROW: Command = { id: COMMAND_IDS.screenState, data: [0x01, 0x01] };
 const TERMINATE: Command = { id: COMMAND_IDS.screenState, data: [0x01, 0x02] };
@@ -54,8 +56,12 @@ function createTargetPaceCommands(targetPace: number | null): Command[] {
   return [{ id: COMMAND_IDS.targetPace, data: encodeBigEndian(targetPace * 100, 4) }];
 }
 
-function createPieceCommands(target: PieceTarget, targetPace: number | null): Command[] {
-  const split = { type: target.type, targetValue: getDefaultSplitLength(target) };
+function createPieceCommands(
+  target: PieceTarget,
+  splitLength: number,
+  targetPace: number | null,
+): Command[] {
+  const split = { type: target.type, targetValue: splitLength };
   return [
     createTypeCommand(
       target.type === 'distance'
@@ -83,10 +89,10 @@ function createIntervalCommands(interval: PlannedInterval, index: number): Comma
 }
 
 /** A group of commands is never divided between frames. */
-function createCommandGroups(plan: WorkoutPlan): Command[][] {
+function createCommandGroups(plan: WorkoutPlan, getSplitLength: GetSplitLength): Command[][] {
   if (plan.type === 'justRow') return [[createTypeCommand(MonitorWorkoutType.JustRowWithSplits)]];
   if (plan.type === 'intervals') return plan.intervals.map(createIntervalCommands);
-  return [createPieceCommands(plan, plan.targetPace)];
+  return [createPieceCommands(plan, getSplitLength(plan), plan.targetPace)];
 }
 
 function createRequest(commands: Command[]): ConfigurationRequest {
@@ -104,8 +110,11 @@ function fitsInFrame(commands: Command[]): boolean {
 export const TERMINATE_REQUEST = createRequest([TERMINATE]);
 
 /** The frames that program `plan`, in the order in which they are sent. */
-export function createWorkoutRequests(plan: WorkoutPlan): ConfigurationRequest[] {
-  const groups = createCommandGroups(plan);
+export function createWorkoutRequests(
+  plan: WorkoutPlan,
+  getSplitLength: GetSplitLength,
+): ConfigurationRequest[] {
+  const groups = createCommandGroups(plan, getSplitLength);
   groups[groups.length - 1].push(PREPARE_TO_ROW);
 
   const frames: Command[][] = [[]];
