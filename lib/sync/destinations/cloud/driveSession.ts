@@ -51,6 +51,8 @@ export function createDriveSession(account: GoogleAccount, fetch: Fetch): DriveS
       const user = await account.signIn().catch(rethrowGoogleSignInError);
       if (user === null) return null;
       if (user.grantedScopes.includes(DRIVE_SCOPE)) return { id: user.email, label: user.email };
+      // The queue's jobs belong to the previous account, so this one must not stay signed in.
+      await account.signOut();
       throw new SyncError(
         'reconnect',
         `Expected grantedScopes to include ${DRIVE_SCOPE}`,

@@ -1,0 +1,1 @@
+export { AppsDevicesScreen as default } from '@/components/settings/AppsDevicesScreen';

@@ -1,0 +1,135 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Transfer, TransferProgress } from '@/components/import/transfer';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Stat } from '@/components/ui/stat';
+import { Text } from '@/components/ui/text';
+import { useRuntime } from '@/lib/hooks/useRuntime';
+import type { ColorToken } from '@/lib/theme/tokens';
+import { formatCount, formatInteger } from '@/utils/format';
+
+interface TransferProgressCardProps {
+  transfer: Transfer;
+  progress: TransferProgress;
+}
+
+interface StatusDescription {
+  icon: LucideIcon;
+  color: ColorToken;
+  title: string;
+  message: string;
+}
+
+function describeFailure(errorKind: TransferProgress['errorKind'], sourceName: string): string {
+  if (errorKind === 'reconnect') return `You’re signed out of your ${sourceName}.`;
+  if (errorKind === 'storage')
+    return 'A row couldn’t be saved. Free some space on this device, then resume.';
+  if (errorKind === 'rejected') return `Your ${sourceName} refused the request. Try again later.`;
+  return `Your ${sourceName} couldn’t be reached. The rows added so far are saved.`;
+}
+
+function describeResult(
+  { emptyMessage }: Transfer,
+  { processedCount, addedCount }: TransferProgress,
+): string {
+  if (processedCount === 0) return emptyMessage;
+  return addedCount === 0
+    ? 'There were no new rows to add.'
+    : `${formatCount(addedCount, 'row')} added to your History.`;
+}
+
+function describeStatus(
+  transfer: Transfer,
+  progress: TransferProgress,
+  sourceName: string,
+): StatusDescription {
+  const { icon, action } = transfer;
+  switch (progress.status) {
+    case 'completed':
+      return {
+        icon: CircleCheck,
+        color: 'success',
+        title: `${action} finished`,
+        message: describeResult(transfer, progress),
+      };
+    case 'failed':
+      return {
+        icon: TriangleAlert,
+        color: 'destructive',
+        title: `${action} interrupted`,
+        message: describeFailure(progress.errorKind, sourceName),
+      };
+    case 'cancelled':
+      return {
+        icon: CirclePause,
+        color: 'muted-foreground',
+        title: `${action} cancelled`,
+        message: 'The rows added so far are saved.',
+      };
+    default:
+      return {
+        icon,
+        color: 'accent',
+        title: `${action} in progress`,
+        message: 'You can use the rest of the app while you wait.',
+      };
+  }
+}
+
+export function TransferProgressCard({
+  transfer,
+  progress,
+}: TransferProgressCardProps): ReactElement {
+  const { name } = useRuntime().sync.destinations[transfer.destinationId];
+  const { icon, color, title, message } = describeStatus(transfer, progress, name);
+  const { status, totalCount, processedCount, addedCount, existingCount } = progress;
+  const counts = {
+    Added: addedCount,
+    'Already here': existingCount,
+    Skipped: processedCount - addedCount - existingCount,
+  };
+  return (
+    <Card className="gap-4">
+      <View accessible aria-live="polite" className="flex-row items-center gap-3">
+        <IconTile icon={icon} color={color} size={52} />
+        <View className="flex-1">
+          <Text variant="heading">{title}</Text>
+          <Text variant="caption">{message}</Text>
+        </View>
+      </View>
+      {status !== 'completed' && (
+        <View className="gap-2">
+          <ProgressBar
+            label={`${transfer.action} progress`}
+            fraction={totalCount ? processedCount / totalCount : 0}
+          />
+          <Text variant="caption" isTabular>
+            {totalCount === null
+              ? 'No rows found yet'
+              : `${formatInteger(processedCount)} of ${formatCount(totalCount, 'row')}`}
+          </Text>
+        </View>
+      )}
+      <Divider />
+      <View className="flex-row">
+        {Object.entries(counts).map(([label, count]) => (
+          <Stat
+            key={label}
+            label={label}
+            value={formatInteger(count)}
+            size={34}
+            className="flex-1 items-center"
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from 'react';
+
+import { EditorSheet } from '@/components/settings/EditorSheet';
+import type { SettingSheetProps } from '@/components/settings/SheetRow';
+import { ListRow } from '@/components/ui/list-row';
+import { Switch } from '@/components/ui/switch';
+import { PaceField } from '@/components/workout-builder/PaceField';
+import { useSettingsStore, useUpdateSettings } from '@/stores/settingsStore';
+
+const INITIAL_PACE = 120;
+
+export function DefaultPaceSheet({ onClose }: SettingSheetProps): ReactElement {
+  const storedPace = useSettingsStore((settings) => settings.defaultTargetPace);
+  const updateSettings = useUpdateSettings();
+  const [hasTarget, setHasTarget] = useState(storedPace !== null);
+  const [pace, setPace] = useState<number | null>(storedPace ?? INITIAL_PACE);
+  const defaultTargetPace = hasTarget ? pace : null;
+
+  function savePace(): void {
+    if (hasTarget && pace === null) return;
+    updateSettings({ defaultTargetPace });
+    onClose();
+  }
+
+  return (
+    <EditorSheet
+      title="Default target pace"
+      hasChanges={defaultTargetPace !== storedPace}
+      onSave={savePace}
+      onClose={onClose}
+    >
+      <ListRow title="Start with a target" subtitle="You can still change it for each row.">
+        <Switch label="Start with a target" isOn={hasTarget} onChange={setHasTarget} />
+      </ListRow>
+      {hasTarget && <PaceField pace={pace} onPaceChange={setPace} />}
+    </EditorSheet>
+  );
+}

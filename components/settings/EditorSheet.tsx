@@ -1,0 +1,49 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { AlertDialog } from '@/components/ui/alert-dialog';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+
+interface EditorSheetProps {
+  title: string;
+  hasChanges: boolean;
+  onSave: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet of fields with a Save button. It asks before it discards changes. */
+export function EditorSheet({
+  title,
+  hasChanges,
+  onSave,
+  onClose,
+  children,
+}: EditorSheetProps): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmDiscard(): void {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <Sheet title={title} onClose={hasChanges ? confirmDiscard : onClose}>
+        {children}
+        <Button label="Save" onPress={() => onSave()} />
+      </Sheet>
+      <AlertDialog
+        isOpen={isConfirming}
+        title="Discard your change?"
+        message="It hasn’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={onClose}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
