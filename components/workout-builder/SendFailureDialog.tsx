@@ -48,7 +48,7 @@ export function SendFailureDialog({
     <AlertDialog
       isOpen
       {...FAILURE_TEXTS[reason]}
-      confirmLabel={reason === 'notConnected' ? 'Connect' : 'Try again'}
+      confirmLabel={reason === 'notConnected' ? 'Connect rower' : 'Try again'}
       onConfirm={reason === 'notConnected' ? openConnect : onRetry}
       onCancel={onClose}
     />
