@@ -8,6 +8,7 @@ import { HistorySkeleton } from '@/components/history/HistorySkeleton';
 import { PeriodHeading } from '@/components/history/PeriodHeading';
 import { TypeFilter } from '@/components/history/TypeFilter';
 import { WorkoutCard, type WorkoutSelection } from '@/components/history/WorkoutCard';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { LoadError } from '@/components/ui/load-error';
@@ -65,7 +66,12 @@ export function HistoryList(selection: WorkoutSelection): ReactElement {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      ListHeaderComponent={<TypeFilter selectedType={type} onChange={setType} />}
+      ListHeaderComponent={
+        <>
+          <OfflineNotice className="mb-2" />
+          <TypeFilter selectedType={type} onChange={setType} />
+        </>
+      }
       ListFooterComponent={renderFooter()}
       onEndReached={query.hasNextPage ? loadNextPage : undefined}
       onEndReachedThreshold={1}

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { BestBadge } from '@/components/insights/BestBadge';
 import { isTimeTheResult } from '@/components/summary/workoutTotals';
+import { SyncMark } from '@/components/sync/SyncMark';
 import { CARD_CLASSES } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Text } from '@/components/ui/text';
@@ -67,6 +69,8 @@ export function WorkoutCard({
       <View className="flex-1">
         <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
           <Text className="font-semibold text-lg">{formatWorkoutTitle(workout)}</Text>
+          <BestBadge workoutId={workout.id} isCompact />
+          <SyncMark workoutId={workout.id} />
         </View>
         <Text variant="caption">{formatDetails(workout)}</Text>
       </View>

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
 import { ExportSheet } from '@/components/summary/ExportSheet';
+import { DeleteWorkoutDialog } from '@/components/sync/DeleteWorkoutDialog';
 import { IconButton } from '@/components/ui/icon-button';
 import type { WorkoutRecord } from '@/types/workout';
 
@@ -19,6 +20,15 @@ export function SummaryActions({ record, onDeleted }: SummaryActionsProps): Reac
       <IconButton icon={Share} label="Export this row" onPress={() => setOpenDialog('export')} />
       <IconButton icon={Trash} label="Delete this row" onPress={() => setOpenDialog('delete')} />
       {openDialog === 'export' && <ExportSheet record={record} onClose={closeDialog} />}
+      <DeleteWorkoutDialog
+        workout={record.workout}
+        isOpen={openDialog === 'delete'}
+        onClose={closeDialog}
+        onDeleted={() => {
+          closeDialog();
+          onDeleted?.();
+        }}
+      />
     </>
   );
 }

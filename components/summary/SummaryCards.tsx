@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { NewBestCard } from '@/components/insights/NewBestCard';
+import { WorkoutPacingCard } from '@/components/insights/WorkoutPacingCard';
+import { WorkoutZonesCard } from '@/components/insights/WorkoutZonesCard';
 import { ChartCard } from '@/components/summary/ChartCard';
 import { NoteCard } from '@/components/summary/NoteCard';
 import { RaceResultCard } from '@/components/summary/RaceResultCard';
@@ -8,7 +11,9 @@ import { SplitsCard } from '@/components/summary/SplitsCard';
 import { StrokeProfileCard } from '@/components/summary/StrokeProfileCard';
 import { TotalsCard } from '@/components/summary/TotalsCard';
 import { WorkoutNotices } from '@/components/summary/WorkoutNotices';
+import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { RaceButton } from '@/components/workout-builder/RaceButton';
 import { useWorkoutRecord } from '@/lib/hooks/useWorkoutRecord';
 import { GUTTER } from '@/lib/theme/tokens';
 import type { WorkoutRecord } from '@/types/workout';
@@ -41,18 +46,27 @@ export function SummaryCards({ record, width }: SummaryCardsProps): ReactElement
   const overview = (
     <>
       <TotalsCard record={record} contentWidth={contentWidth} />
+      <NewBestCard workoutId={workout.id} />
       {opponentId !== null && opponent !== undefined && (
         <RaceResultCard record={record} opponent={opponent} />
       )}
       <WorkoutNotices workout={workout} />
+      <SyncStatusCard workout={workout} />
     </>
   );
   const chart = <ChartCard record={record} opponent={opponent ?? null} />;
-  const splits = <SplitsCard record={record} contentWidth={contentWidth} />;
+  const splits = (
+    <>
+      <SplitsCard record={record} contentWidth={contentWidth} />
+      <WorkoutPacingCard workout={workout} />
+    </>
+  );
   const details = (
     <>
       <StrokeProfileCard record={record} contentWidth={contentWidth} />
+      <WorkoutZonesCard workout={workout} />
       <NoteCard workout={workout} />
+      <RaceButton workout={workout} />
     </>
   );
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BestBadge } from '@/components/insights/BestBadge';
 import { StatGrid } from '@/components/summary/StatGrid';
 import { TargetResultRow } from '@/components/summary/TargetResultRow';
 import { listMeasurements, listTotals } from '@/components/summary/workoutTotals';
@@ -34,6 +35,7 @@ export function TotalsCard({ record, contentWidth }: TotalsCardProps): ReactElem
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="caption">{formatWorkoutStart(workout, 'EEEE d MMMM yyyy · HH:mm')}</Text>
+        <BestBadge workoutId={workout.id} />
       </View>
       <View className="flex-row">
         <Stat {...result} size={headlineSize} className="min-w-[50%] pr-6" />
