@@ -4,6 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createStandIns } from '@/dev/createStandIns';
 import type { DevEnvironment } from '@/dev/devEnvironment';
+import { saveInitialSamples } from '@/dev/samples/sampleHistory';
 import { createFaultySqlConnection } from '@/dev/storage/faultySqlConnection';
 import { persistentEntries } from '@/dev/storage/persistentEntries';
 import { appLifecycle } from '@/lib/device/appLifecycle';
@@ -11,11 +12,14 @@ import { deviceInfo } from '@/lib/device/deviceInfo';
 import { loadAppRuntime } from '@/lib/runtime/loadAppRuntime';
 import type { AppServices } from '@/types/services';
 
+const IMPORTABLE_RESULT_COUNT = 150;
+
 export function startDevEnvironment(): {
   services: AppServices;
   environment: Promise<DevEnvironment>;
 } {
   const standIns = createStandIns(deviceInfo.platform, persistentEntries);
+  standIns.logbookApi.addEarlierSeasons(IMPORTABLE_RESULT_COUNT);
   const sqlConnection = openDatabaseAsync('pacelane-dev.db').then(createFaultySqlConnection);
   const services: AppServices = {
     ...standIns,
@@ -27,6 +31,7 @@ export function startDevEnvironment(): {
 
   async function loadEnvironment(): Promise<DevEnvironment> {
     const runtime = await loadAppRuntime(services);
+    void saveInitialSamples(runtime, persistentEntries);
     return { standIns, runtime, router, sqlConnection: await sqlConnection };
   }
 

@@ -1,5 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 
+import type { DestinationId } from '@/types/sync';
 import type { WorkoutType } from '@/types/workout';
 import type { LocalDate } from '@/utils/localTime';
 
@@ -24,6 +25,12 @@ export const queryKeys = {
   analyzedWorkouts: (from: LocalDate, to: LocalDate): QueryKey => ['analysis', 'range', from, to],
 
   sync: ['sync'],
+  deliveries: (workoutId: string): QueryKey => ['sync', 'deliveries', workoutId],
+  connectionStatus: (destination: DestinationId): QueryKey => [
+    'sync',
+    'connectionStatus',
+    destination,
+  ],
 
   billingProducts: ['billing', 'products'],
 } as const;

@@ -1,7 +1,10 @@
 import type { BackgroundRunner } from '@/types/background';
 import type { Billing } from '@/types/billing';
 import type { BluetoothAdapter } from '@/types/bluetooth';
+import type { CloudProvider } from '@/types/cloud';
 import type { SqlConnection } from '@/types/database';
+import type { HealthStore } from '@/types/health';
+import type { AuthBrowser, ClientKeys, Fetch, NetworkMonitor } from '@/types/network';
 import type { WatchConnection } from '@/types/watch';
 
 export type Unsubscribe = () => void;
@@ -56,4 +59,11 @@ export interface AppServices {
   bluetooth: BluetoothAdapter;
   watchConnection: WatchConnection;
   backgroundRunner: BackgroundRunner;
+  secureStorage: SecureStorage;
+  fetch: Fetch;
+  network: NetworkMonitor;
+  authBrowser: AuthBrowser;
+  clientKeys: ClientKeys;
+  healthStore: HealthStore;
+  cloudProvider: CloudProvider;
 }

@@ -4,7 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { LiveNavigator } from '@/components/live/LiveNavigator';
+import { LiveWorkoutEffects } from '@/components/live/LiveWorkoutEffects';
 import { AppTheme } from '@/components/shell/AppTheme';
+import { SyncToasts } from '@/components/sync/SyncToasts';
 import { ToastHost } from '@/components/ui/toast';
 import { useQueryInvalidation } from '@/lib/hooks/useQueryInvalidation';
 
@@ -17,6 +20,9 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
       <KeyboardProvider>
         <AppTheme>
           {children}
+          <LiveNavigator />
+          <LiveWorkoutEffects />
+          <SyncToasts />
           <PortalHost />
           {!isLiveVisible && <ToastHost />}
         </AppTheme>

@@ -3,16 +3,22 @@ import { ScrollView, View } from 'react-native';
 
 import { TopTabs } from '@/components/ui/top-tabs';
 import { BillingControls } from '@/dev/control-panel/BillingControls';
+import { CloudControls } from '@/dev/control-panel/CloudControls';
+import { HealthControls } from '@/dev/control-panel/HealthControls';
 import { MonitorControls } from '@/dev/control-panel/MonitorControls';
+import { SampleControls } from '@/dev/control-panel/SampleControls';
+import { ShareSheetControls } from '@/dev/control-panel/ShareSheetControls';
 import { StorageControls } from '@/dev/control-panel/StorageControls';
+import { SyncControls } from '@/dev/control-panel/SyncControls';
 import { WatchControls } from '@/dev/control-panel/WatchControls';
 import type { DevEnvironment } from '@/dev/devEnvironment';
 
 const TABS = [
-  { label: 'Watch', value: [WatchControls] },
   { label: 'Monitor', value: [MonitorControls] },
+  { label: 'Watch', value: [WatchControls] },
+  { label: 'Sync', value: [SyncControls, HealthControls, CloudControls] },
   { label: 'Pro', value: [BillingControls] },
-  { label: 'Data', value: [StorageControls] },
+  { label: 'Data', value: [SampleControls, StorageControls, ShareSheetControls] },
 ];
 
 export function ControlPanel({

@@ -31,8 +31,10 @@ function useInvalidationOnEvent(queryKey: QueryKey, source: EventSource): void {
 
 /** Cached queries never expire by age: they are refetched when their tables change. */
 export function useQueryInvalidation(): void {
-  const { workoutAnalyzer, workoutWriter } = useRuntime();
+  const { sync, workoutAnalyzer, workoutWriter } = useRuntime();
   useInvalidationOnEvent(queryKeys.workouts, workoutWriter);
   useInvalidationOnEvent(queryKeys.analysis, workoutWriter);
   useInvalidationOnEvent(queryKeys.analysis, workoutAnalyzer);
+  useInvalidationOnEvent(queryKeys.sync, workoutWriter);
+  useInvalidationOnEvent(queryKeys.sync, sync);
 }

@@ -1,36 +1,12 @@
-import type { Browser, JSHandle, Page } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 
-import { DEV_FLAGS, type DevEnvironment } from '@/dev/devEnvironment';
-import { AppDriver } from '@/scripts/screenshots/appDriver';
 import { applyViewport, waitForLayout } from '@/scripts/screenshots/applyViewport';
-import { DEV_SERVER_URL } from '@/scripts/screenshots/devServer';
+import { launchApp } from '@/scripts/screenshots/launchApp';
 import type { Scenario } from '@/scripts/screenshots/scenario';
 import { type Viewport, VIEWPORTS } from '@/scripts/screenshots/viewports';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const BUNDLE_TIMEOUT_MS = 300_000;
 const ACTION_TIMEOUT_MS = 30_000;
-
-async function launchApp(page: Page, scenario: Scenario): Promise<AppDriver> {
-  // tsx wraps named functions in `__name`, also inside callbacks that run in the page.
-  await page.addInitScript('globalThis.__name = (target) => target');
-  await page.addInitScript(
-    (entries) => {
-      if (localStorage.length === 0) Object.assign(localStorage, entries);
-    },
-    {
-      settings: JSON.stringify({ hasCompletedFirstRun: true, ...scenario.settings }),
-      [DEV_FLAGS.hasLoadedSamples]: 'true',
-      [DEV_FLAGS.isControlPanelHidden]: 'true',
-    },
-  );
-  // Without Metro's sockets, saving a source file cannot reload the page mid-scenario.
-  await page.routeWebSocket(/./, () => undefined);
-  await page.goto(DEV_SERVER_URL, { timeout: BUNDLE_TIMEOUT_MS });
-  await page.getByRole('heading').first().waitFor();
-  const environment = await page.evaluateHandle(() => globalThis.devEnvironment);
-  return new AppDriver(page, environment as JSHandle<DevEnvironment>);
-}
 
 /** Writes the scenario's screenshots and returns the errors that occurred, console errors included. */
 export async function captureScenario(browser: Browser, scenario: Scenario): Promise<string[]> {
@@ -52,7 +28,7 @@ export async function captureScenario(browser: Browser, scenario: Scenario): Pro
   try {
     const session = await page.context().newCDPSession(page);
     await applyViewport(page, session, VIEWPORTS.phone);
-    await scenario.prepare(await launchApp(page, scenario));
+    await scenario.prepare(await launchApp(page, scenario.settings));
     for (const viewportName of scenario.viewports ?? ['phone']) {
       const viewport: Viewport = VIEWPORTS[viewportName];
       await applyViewport(page, session, viewport);
