@@ -1,1 +1,7 @@
-export const RECORDING_MIGRATION = `SELECT 1`;
+// No foreign key: a piece's metres stay accounted for after its workout has been deleted.
+export const RECORDING_MIGRATION = `
+  CREATE TABLE recordingCheckpoints (
+    monitorId TEXT PRIMARY KEY,
+    checkpoint TEXT NOT NULL
+  ) WITHOUT ROWID;
+`;

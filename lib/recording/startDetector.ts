@@ -1,0 +1,109 @@
+import { isActiveState } from '@/lib/monitor/workoutState';
+import type { Checkpoint } from '@/lib/recording/checkpoint';
+import { locateFirstSample, locateSample } from '@/lib/recording/locateSample';
+import { advancePiece, createPiece, type Piece } from '@/lib/recording/piece';
+import { getRemainder, getTotals } from '@/lib/recording/remainder';
+import type { StatusSample, StrokeDataPacket } from '@/lib/recording/statusSample';
+import { StrokeBuffer } from '@/lib/recording/strokeBuffer';
+import { getPlannedIntervals, type WorkoutGoal } from '@/lib/recording/workoutGoal';
+import { StrokeState } from '@/types/monitorEnums';
+import type { StrokePacket } from '@/types/monitorPackets';
+
+/** The state becomes active about a second after the first drive. */
+const MAX_STROKE_LEAD_S = 2;
+/** A flywheel runs down within this distance, so anything further took strokes. */
+const MAX_COASTING_DISTANCE_M = 50;
+
+export interface RecordingStart {
+  piece: Piece;
+  goal: WorkoutGoal;
+  checkpoint: Checkpoint | null;
+  /** The strokes that arrived before the first sample. */
+  packets: StrokeDataPacket[];
+}
+
+/** A piece that may still be open on its monitor, with the latest state seen of it. */
+interface OpenPiece {
+  checkpoint: Checkpoint;
+  piece: Piece;
+}
+
+interface StartDetectorOptions {
+  /** The goal of the new piece that `sample` shows. */
+  getGoal(sample: StatusSample): WorkoutGoal;
+  onCheckpointObsolete(monitorId: string): void;
+}
+
+function isUnsavedStroke(stroke: StrokePacket, { checkpoint, piece }: OpenPiece): boolean {
+  if (stroke.strokeCount === 0) return false;
+  if (piece.pastIntervals.length > checkpoint.piece.pastIntervals.length) return true;
+  return (
+    stroke.strokeCount !== checkpoint.lastStroke?.strokeCount &&
+    stroke.distanceM >= checkpoint.piece.counters.distanceM
+  );
+}
+
+/** While nothing is being recorded, finds the start of a new piece or the rest of a saved one. */
+export class StartDetector {
+  readonly strokeBuffer = new StrokeBuffer();
+  private readonly openPieceByMonitorId = new Map<string, OpenPiece>();
+
+  constructor(private readonly options: StartDetectorOptions) {}
+
+  addCheckpoint(checkpoint: Checkpoint): void {
+    const { piece } = checkpoint;
+    this.openPieceByMonitorId.set(piece.monitorId, { checkpoint, piece });
+  }
+
+  removeCheckpoint(monitorId: string): void {
+    if (this.openPieceByMonitorId.delete(monitorId)) this.options.onCheckpointObsolete(monitorId);
+  }
+
+  addSample(sample: StatusSample): RecordingStart | null {
+    const { monitorId, status } = sample;
+    const isActive = isActiveState(status.workoutState);
+    const open = this.openPieceByMonitorId.get(monitorId);
+    const intervalIndex = open === undefined ? null : locateSample(open.piece, sample);
+    if (open === undefined || intervalIndex === null) {
+      this.removeCheckpoint(monitorId);
+      return isActive ? this.startPiece(sample) : null;
+    }
+
+    const { checkpoint } = open;
+    const { goal } = checkpoint;
+    open.piece = advancePiece(open.piece, sample, intervalIndex, getPlannedIntervals(goal));
+    if (!this.hasUnsavedRowing(open, sample)) {
+      if (!isActive) this.removeCheckpoint(monitorId);
+      return null;
+    }
+    // The stored checkpoint stays until the first write of the continued workout replaces it.
+    this.openPieceByMonitorId.delete(monitorId);
+    const packets = this.strokeBuffer.takePackets(status, (stroke) =>
+      isUnsavedStroke(stroke, open),
+    );
+    return { piece: open.piece, goal, checkpoint, packets };
+  }
+
+  private startPiece(sample: StatusSample): RecordingStart {
+    const goal = this.options.getGoal(sample);
+    const planned = getPlannedIntervals(goal);
+    const emptyPiece = createPiece(sample, planned);
+    const packets = this.strokeBuffer.takePackets(
+      sample.status,
+      (stroke) => Math.abs(sample.status.elapsedS - stroke.elapsedS) <= MAX_STROKE_LEAD_S,
+    );
+    const piece = advancePiece(emptyPiece, sample, locateFirstSample(sample), planned);
+    return { piece, goal, checkpoint: null, packets };
+  }
+
+  private hasUnsavedRowing(open: OpenPiece, { status }: StatusSample): boolean {
+    const { distanceM } = getTotals(getRemainder(open.piece, open.checkpoint.piece));
+    if (distanceM === 0) return false;
+    return (
+      !open.checkpoint.isStopped ||
+      distanceM > MAX_COASTING_DISTANCE_M ||
+      status.strokeState === StrokeState.Drive ||
+      this.strokeBuffer.strokes.some(({ stroke }) => isUnsavedStroke(stroke, open))
+    );
+  }
+}
