@@ -20,6 +20,7 @@ import { StrokeSequence } from '@/lib/recording/strokeSequence';
 import { WorkoutClock } from '@/lib/recording/workoutClock';
 import { getPlannedIntervals, type WorkoutGoal } from '@/lib/recording/workoutGoal';
 import type { HeartRateReading } from '@/types/live';
+import type { PaceStatusPacket } from '@/types/monitorPackets';
 import type { Workout } from '@/types/workout';
 
 export type WorkoutIdentity = Pick<Workout, 'id' | 'timeZone' | 'utcOffsetMinutes' | 'createdAt'>;
@@ -48,6 +49,7 @@ export class Recording {
   sample: StatusSample;
   readings: StrokeReadings = { pace: 0, rate: 0, hr: null };
   isRowing: boolean;
+  private paceStatus: PaceStatusPacket | null = null;
   private readonly strokeBuffer = new StrokeBuffer();
 
   constructor(readonly options: RecordingOptions) {
@@ -135,7 +137,8 @@ export class Recording {
     if (step.hasStopped && piece.type === 'justRow') strokeLog.sequence.endSegment();
 
     const heartRate = this.options.getHeartRate();
-    const { pace, rate } = paceStatus ?? this.readings;
+    this.paceStatus = paceStatus ?? this.paceStatus;
+    const { pace, rate } = this.paceStatus ?? {};
     const validRate = filterStrokeRate(rate);
     this.readings = { pace: pace ?? 0, rate: validRate ?? 0, hr: heartRate?.bpm ?? null };
     const { dragFactor } = status;
