@@ -50,7 +50,7 @@ export function createCompanionController({
       return;
     }
     // The companion stops between workouts, which the next workout must not report as a loss.
-    if (state.liveWorkout === null || watch.store.getState().isLost) watch.clearReading();
+    if (watch.store.getState().isLost) watch.clearReading();
     if (state.liveWorkout !== null) startCompanion();
     sendState();
   }

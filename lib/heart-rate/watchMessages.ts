@@ -1,7 +1,7 @@
 // The message format of docs/watches.md. targets/watch and targets/wear implement the other side.
 import { z } from 'zod';
 
-import { isBehindPace, locatePaceBoat } from '@/lib/analysis/paceBoat';
+import { isBehindTarget } from '@/lib/analysis/paceBoat';
 import type { LiveWorkout } from '@/types/live';
 import { formatDuration, formatMeters, NO_VALUE } from '@/utils/format';
 import { parseJson } from '@/utils/parseJson';
@@ -33,11 +33,11 @@ export function parseWatchMessage(text: string): WatchMessage | undefined {
 /** The figures are sent as text, so that neither companion repeats the formatting rules. */
 export function createPhoneMessage(liveWorkout: LiveWorkout | null): PhoneMessage {
   if (liveWorkout === null || liveWorkout.phase === 'finished') return { type: 'idle' };
-  const { pace, smoothedPace, piece, opponent } = liveWorkout;
+  const { pace, piece } = liveWorkout;
   return {
     type: 'workout',
     split: pace === null ? NO_VALUE : formatDuration(pace),
-    isBehind: isBehindPace(smoothedPace, locatePaceBoat(piece, opponent)?.pace ?? null),
+    isBehind: isBehindTarget(liveWorkout),
     distance: formatMeters(piece.distanceM),
     time: formatDuration(piece.elapsedS),
   };
