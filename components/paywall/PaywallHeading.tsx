@@ -21,7 +21,7 @@ export function PaywallHeading({ isCompact }: { isCompact: boolean }): ReactElem
       <Text variant="description">
         {workoutCount > 1
           ? `Works on all ${formatCount(workoutCount, 'row')} you have already saved.`
-          : 'Works on every row you save, old and new.'}
+          : 'Works on every row, old and new.'}
       </Text>
     </View>
   );

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { PLAN_NAMES } from '@/components/paywall/subscriptionText';
 import { CARD_CLASSES } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
@@ -53,13 +54,7 @@ export function PlanOption({
             {detail}
           </Text>
         </View>
-        <Text maxFontSizeMultiplier={1.3} className="font-figure text-2xl">
-          {displayPrice}
-          <Text
-            maxFontSizeMultiplier={1.3}
-            className="font-figure text-lg text-muted-foreground"
-          >{` / ${period}`}</Text>
-        </Text>
+        <Figure size={26}>{`${displayPrice} / ${period}`}</Figure>
       </View>
     </Pressable>
   );

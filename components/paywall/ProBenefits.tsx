@@ -5,9 +5,11 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useBillingProducts } from '@/lib/hooks/useBillingProducts';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 
 const BENEFITS = [
   {
@@ -34,14 +36,16 @@ export function ProBenefits(): ReactElement {
     (product) => product.isFamilyShareable,
   );
   const benefits = isFamilyShareable ? [...BENEFITS, FAMILY_BENEFIT] : BENEFITS;
+  // A narrow window omits the details, which would push the purchase button off the screen.
+  const { isNarrow } = useWindowLayout();
   return (
-    <View className="gap-3">
+    <View className={isNarrow ? 'gap-1.5' : 'gap-3'}>
       {benefits.map(({ icon, title, detail }) => (
         <View key={title} accessible className="flex-row items-center gap-3">
-          <IconTile icon={icon} />
+          {isNarrow ? <Icon icon={icon} color="accent" /> : <IconTile icon={icon} />}
           <View className="flex-1">
             <Text variant="label">{title}</Text>
-            <Text variant="caption">{detail}</Text>
+            {!isNarrow && <Text variant="caption">{detail}</Text>}
           </View>
         </View>
       ))}

@@ -22,13 +22,13 @@ const NOTICES: Partial<Record<PurchaseStatus, ComponentProps<typeof Notice>>> = 
     icon: TriangleAlert,
     tone: 'destructive',
     title: 'The purchase didn’t go through',
-    message: 'Check your connection and payment method, then try again.',
+    message: 'Check your payment method and try again.',
   },
   nothingToRestore: {
     icon: Info,
     tone: 'neutral',
     title: 'No subscription to restore',
-    message: 'Check that this device uses the store account you subscribed with.',
+    message: 'Did you use another store account?',
   },
   restoreFailed: {
     icon: TriangleAlert,
