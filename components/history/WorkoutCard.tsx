@@ -7,6 +7,7 @@ import { SyncMark } from '@/components/sync/SyncMark';
 import { CARD_CLASSES } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Text } from '@/components/ui/text';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { Workout } from '@/types/workout';
 import {
@@ -19,7 +20,6 @@ import {
 import { formatWorkoutTitle } from '@/utils/formatWorkout';
 import { formatWorkoutStart } from '@/utils/localTime';
 
-const MAX_DETAIL_COUNT = 3;
 const NO_BREAK_SPACE = '\u00a0';
 
 export interface WorkoutSelection {
@@ -29,7 +29,7 @@ export interface WorkoutSelection {
 }
 
 /** The totals that the title does not give, followed by averages. */
-function formatDetails(workout: Workout): string {
+function formatDetails(workout: Workout, maxCount: number): string {
   const { type, distanceM, durationS, avgRate, avgHr } = workout;
   const details = [
     !isTimeTheResult(workout) && formatDistance(distanceM),
@@ -37,7 +37,7 @@ function formatDetails(workout: Workout): string {
     avgRate > 0 && `${formatInteger(avgRate)}${NO_BREAK_SPACE}s/min`,
     avgHr !== null && `${formatInteger(avgHr)}${NO_BREAK_SPACE}bpm`,
   ];
-  return joinDetails(details.filter(Boolean).slice(0, MAX_DETAIL_COUNT));
+  return joinDetails(details.filter(Boolean).slice(0, maxCount));
 }
 
 export function WorkoutCard({
@@ -45,6 +45,7 @@ export function WorkoutCard({
   selectedWorkoutId,
   onSelectWorkout,
 }: WorkoutSelection & { workout: Workout }): ReactElement {
+  const { isNarrow } = useWindowLayout();
   const isSelected = workout.id === selectedWorkoutId;
   return (
     <Pressable
@@ -72,7 +73,7 @@ export function WorkoutCard({
           <BestBadge workoutId={workout.id} isCompact />
           <SyncMark workoutId={workout.id} />
         </View>
-        <Text variant="caption">{formatDetails(workout)}</Text>
+        <Text variant="caption">{formatDetails(workout, isNarrow ? 2 : 3)}</Text>
       </View>
       <View className="items-end">
         <Figure size={28}>{formatPace(workout.avgPace)}</Figure>

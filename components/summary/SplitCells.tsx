@@ -2,18 +2,11 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PACE_COLUMN, type SplitColumn } from '@/components/summary/splitTable';
+import { PACE_COLUMN } from '@/components/summary/splitTable';
+import type { SplitTableLayout } from '@/components/summary/splitTableLayout';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
-
-export interface SplitTableLayout {
-  columns: SplitColumn[];
-  /** Relative widths. */
-  columnWeights: number[];
-  /** Includes the system's font scale, as far as the width allows. */
-  fontSize: number;
-}
 
 interface SplitCellsProps {
   layout: SplitTableLayout;
@@ -37,8 +30,8 @@ export function SplitCells({
         return (
           <View
             key={index}
-            className={mergeClasses('flex-row items-center', index > 0 && 'justify-end')}
-            style={{ flex: layout.columnWeights[index] }}
+            className={mergeClasses('flex-row items-center', index > 0 && 'grow justify-end')}
+            style={{ width: layout.textWidths[index] }}
           >
             {isSlower && <Icon icon={ArrowDown} color="pace-behind" size={fontSize - 2} />}
             <Text

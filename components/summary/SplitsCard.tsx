@@ -1,14 +1,13 @@
-import { max, sum } from 'd3-array';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { SplitCells, type SplitTableLayout } from '@/components/summary/SplitCells';
+import { SplitCells } from '@/components/summary/SplitCells';
 import {
   createSplitTable,
-  PACE_COLUMN,
   type SplitColumn,
   type SplitLine,
 } from '@/components/summary/splitTable';
+import { createSplitTableLayout } from '@/components/summary/splitTableLayout';
 import { Button } from '@/components/ui/button';
 import { Card, CardHeading } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -17,20 +16,6 @@ import { NO_VALUE } from '@/utils/format';
 
 // Enough for a marathon's 22 splits.
 const LINES_PER_PAGE = 25;
-const BASE_FONT_SIZE = 14;
-const MAX_FONT_SIZE = 18;
-const MEAN_CHARACTER_WIDTH_EM = 0.58;
-
-/** A column is as wide as its longest text plus a space, and the pace column also fits an arrow. */
-function getColumnWeights(columns: readonly SplitColumn[], lines: readonly SplitLine[]): number[] {
-  return columns.map((column, index) => {
-    const characterCount = Math.max(
-      column.heading.length,
-      max(lines, ({ cells }) => cells[index].length) ?? 0,
-    );
-    return characterCount + (column === PACE_COLUMN ? 2 : 1);
-  });
-}
 
 function describeLine(line: SplitLine, columns: readonly SplitColumn[]): string {
   const values = line.cells.map(
@@ -49,13 +34,11 @@ interface SplitsCardProps {
 export function SplitsCard({ record, contentWidth }: SplitsCardProps): ReactElement | null {
   const { fontScale } = useWindowDimensions();
   const [visibleCount, setVisibleCount] = useState(LINES_PER_PAGE);
-  const { columns, lines } = createSplitTable(record);
+  const table = createSplitTable(record);
+  const { columns, lines } = table;
   if (lines.length === 0) return null;
 
-  const columnWeights = getColumnWeights(columns, lines);
-  const fittingFontSize = contentWidth / (sum(columnWeights) * MEAN_CHARACTER_WIDTH_EM);
-  const fontSize = Math.min(BASE_FONT_SIZE * fontScale, MAX_FONT_SIZE, fittingFontSize);
-  const layout: SplitTableLayout = { columns, columnWeights, fontSize };
+  const layout = createSplitTableLayout(table, contentWidth, fontScale);
   return (
     <Card className="gap-2 pb-1.5">
       <CardHeading

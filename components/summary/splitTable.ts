@@ -29,6 +29,11 @@ export interface SplitLine {
   targetText: string;
 }
 
+export interface SplitTable {
+  columns: SplitColumn[];
+  lines: SplitLine[];
+}
+
 function formatMeasurement(value: number | null): string {
   return value ? formatInteger(value) : NO_VALUE;
 }
@@ -94,10 +99,7 @@ function formatRest({ restDurationS, restDistanceM }: Split): string {
   ]);
 }
 
-export function createSplitTable(record: WorkoutRecord): {
-  columns: SplitColumn[];
-  lines: SplitLine[];
-} {
+export function createSplitTable(record: WorkoutRecord): SplitTable {
   const { workout, splits } = record;
   const columns = [...listLeadingColumns(record), PACE_COLUMN, RATE_COLUMN, WATTS_COLUMN];
   if (splits.some((split) => split.avgHr !== null)) columns.push(HEART_RATE_COLUMN);
