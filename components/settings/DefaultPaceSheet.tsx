@@ -5,15 +5,14 @@ import type { SettingSheetProps } from '@/components/settings/SheetRow';
 import { ListRow } from '@/components/ui/list-row';
 import { Switch } from '@/components/ui/switch';
 import { PaceField } from '@/components/workout-builder/PaceField';
+import { PACE_FIELD } from '@/lib/plans/fields';
 import { useSettingsStore, useUpdateSettings } from '@/stores/settingsStore';
-
-const INITIAL_PACE = 120;
 
 export function DefaultPaceSheet({ onClose }: SettingSheetProps): ReactElement {
   const storedPace = useSettingsStore((settings) => settings.defaultTargetPace);
   const updateSettings = useUpdateSettings();
   const [hasTarget, setHasTarget] = useState(storedPace !== null);
-  const [pace, setPace] = useState<number | null>(storedPace ?? INITIAL_PACE);
+  const [pace, setPace] = useState<number | null>(storedPace ?? PACE_FIELD.defaultValue);
   const defaultTargetPace = hasTarget ? pace : null;
 
   function savePace(): void {

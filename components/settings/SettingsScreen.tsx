@@ -22,7 +22,7 @@ import { formatPace } from '@/utils/format';
 export function SettingsScreen(): ReactElement {
   const defaultTargetPace = useSettingsStore((settings) => settings.defaultTargetPace);
   return (
-    <Screen header={<ScreenHeader title="Settings" />}>
+    <Screen header={<ScreenHeader />}>
       <ScrollContent className="gap-4">
         <ListSection>
           <SubscriptionRow />
