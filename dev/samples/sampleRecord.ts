@@ -1,6 +1,5 @@
 import { max, mean, sum } from 'd3-array';
 
-import { convertWattsToCaloriesPerHour } from '@/dev/monitor/strokeModel';
 import { createRandom, type Random, sampleRange } from '@/dev/random';
 import {
   createSampleStrokes,
@@ -8,6 +7,7 @@ import {
   type SamplePiece,
   type SpeedProfile,
 } from '@/dev/samples/sampleStrokes';
+import { convertWattsToCaloriesPerHour } from '@/lib/analysis/energy';
 import {
   getAveragePace,
   getAverageWatts,
@@ -128,7 +128,7 @@ export function createSampleRecord({
     restDistanceM: sum(pieces, (piece) => getRestDistance(piece.restDurationS)),
     restDurationS,
     avgPace: getAveragePace(distanceM, durationS),
-    avgRate: rate,
+    avgRate: rate ?? 0,
     avgWatts,
     avgHr: hr,
     maxHr: max(strokes, (stroke) => stroke.hr) ?? null,

@@ -87,7 +87,7 @@ function createSessionOptions(session: Session, ageDays: number): SampleOptions 
     pace: plannedPace + (isToday ? 0 : sampleRange(random, -0.7, 0.7)),
     startedAt: Math.min(dayStartAt + startMinute * MS_PER_MINUTE, Date.now() - 30 * MS_PER_MINUTE),
     profile: session.profile,
-    hasHeartRate: isToday || random() < HEART_RATE_PROBABILITY,
+    hasHeartRate: ageDays < 7 || random() < HEART_RATE_PROBABILITY,
     note: isToday ? LATEST_NOTE : note,
   };
 }
