@@ -1,16 +1,19 @@
 import { router } from 'expo-router';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Download from 'lucide-react-native/icons/download';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
 
-export function EmptyHistory(): ReactElement {
+/** An empty state that offers the two ways to get a first workout. */
+export function EmptyHistory(
+  props: Omit<ComponentProps<typeof EmptyState>, 'children'>,
+): ReactElement {
   return (
     <ScrollContent>
-      <EmptyState title="No rows yet — connect and start rowing.">
+      <EmptyState {...props}>
         <Button
           icon={Bluetooth}
           label="Connect your rower"

@@ -29,7 +29,9 @@ export function HistoryList(selection: WorkoutSelection): ReactElement {
   const query = useHistoryPages(type);
   const items = useMemo(() => listHistoryItems(query.data?.pages ?? []), [query.data]);
   const isEmpty = query.isSuccess && !query.isPlaceholderData && items.length === 0;
-  if (isEmpty && type === null) return <EmptyHistory />;
+  if (isEmpty && type === null) {
+    return <EmptyHistory title="No rows yet — connect and start rowing." />;
+  }
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
     if (item.type === 'workout') return <WorkoutCard workout={item.workout} {...selection} />;

@@ -10,18 +10,13 @@ import { getPaceDifferenceS, isBehindPace } from '@/lib/analysis/paceBoat';
 import { listTargetResults, type TargetResult } from '@/lib/analysis/targetResults';
 import type { WorkoutRecord } from '@/types/workout';
 import { formatPace } from '@/utils/format';
+import { formatPaceDifference } from '@/utils/formatPaceDifference';
 
 function formatTargetPaces(results: readonly TargetResult[]): string {
   const targetPaces = results.map(({ targetPace }) => targetPace);
   const fastest = formatPace(Math.min(...targetPaces));
   const slowest = formatPace(Math.max(...targetPaces));
   return fastest === slowest ? `Target ${fastest}` : `Targets ${fastest}–${slowest}`;
-}
-
-function formatDifference({ pace, targetPace }: TargetResult): string {
-  const differenceS = getPaceDifferenceS(pace, targetPace);
-  if (differenceS === 0) return 'On target';
-  return `${Math.abs(differenceS).toFixed(1)} s ${differenceS > 0 ? 'slower' : 'faster'}`;
 }
 
 export function TargetResultRow({ record }: { record: WorkoutRecord }): ReactElement | null {
@@ -42,7 +37,7 @@ export function TargetResultRow({ record }: { record: WorkoutRecord }): ReactEle
           />
           <Text variant="label" className={isMet ? 'text-success' : 'text-pace-behind'}>
             {results.length === 1
-              ? formatDifference(results[0])
+              ? formatPaceDifference(getPaceDifferenceS(results[0].pace, results[0].targetPace))
               : `${metCount} of ${results.length} met`}
           </Text>
         </View>

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { navigateBack } from '@/components/shell/navigateBack';
 import { RecordFallback } from '@/components/summary/RecordFallback';
@@ -18,11 +18,19 @@ export function WorkoutSummaryScreen({ workoutId }: { workoutId: string }): Reac
   const width = useSafeWidth();
   const query = useWorkoutRecord(workoutId);
   const record = query.data;
+  // Keeps the not-found state from appearing while the screen slides away.
+  const [isClosing, setIsClosing] = useState(false);
+
+  function closeScreen(): void {
+    setIsClosing(true);
+    navigateBack();
+  }
+
   return (
     <Screen
       header={
         <ScreenHeader title={record ? formatWorkoutTitle(record.workout) : 'Summary'} hasBackButton>
-          {record && <SummaryActions record={record} onDeleted={navigateBack} />}
+          {record && <SummaryActions record={record} onDeleted={closeScreen} />}
         </ScreenHeader>
       }
     >
@@ -30,7 +38,7 @@ export function WorkoutSummaryScreen({ workoutId }: { workoutId: string }): Reac
       {record ? (
         <SummaryCards key={workoutId} record={record} width={width} />
       ) : (
-        <RecordFallback query={query} />
+        !isClosing && <RecordFallback query={query} />
       )}
     </Screen>
   );
