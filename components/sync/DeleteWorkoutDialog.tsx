@@ -46,7 +46,9 @@ function OpenDialog({ workout, onClose, onDeleted }: DeleteWorkoutDialogProps): 
   );
   const removedNames = [`this ${deviceNoun}`, ...listCopyNames(isRemoved)];
   const deferredNames = listCopyNames((delivery) => isRemoved(delivery) && !delivery.isEnabled);
-  const keptNames = listCopyNames((delivery) => !isRemoved(delivery));
+  const keptNames = listCopyNames(
+    (delivery) => !isRemoved(delivery) && Boolean(delivery.job?.remoteId),
+  );
   const workoutLabel = `${formatWorkoutTitle(workout)} on ${formatWorkoutStart(workout, 'd MMMM')}`;
 
   return (

@@ -5,6 +5,8 @@ const ERROR_RETRY_DELAY_MS = 30_000;
 export interface ScheduledTask {
   /** Resolves after a run that began after this call. Never rejects. */
   run(): Promise<void>;
+  /** Resolves after the latest run that has been requested. */
+  waitUntilIdle(): Promise<void>;
   dispose(): void;
 }
 
@@ -14,12 +16,13 @@ export interface ScheduledTask {
  */
 export function createScheduledTask(task: () => Promise<number | null>): ScheduledTask {
   const mutex = new Mutex();
-  let queuedRun: Promise<void> | null = null;
+  let latestRun = Promise.resolve();
+  let isQueued = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isDisposed = false;
 
   async function runTask(): Promise<void> {
-    queuedRun = null;
+    isQueued = false;
     clearTimeout(timer);
     if (isDisposed) return;
     const delayMs = await task().catch(() => ERROR_RETRY_DELAY_MS);
@@ -27,12 +30,16 @@ export function createScheduledTask(task: () => Promise<number | null>): Schedul
   }
 
   function requestRun(): Promise<void> {
-    queuedRun ??= mutex.runExclusive(runTask);
-    return queuedRun;
+    if (!isQueued) {
+      isQueued = true;
+      latestRun = mutex.runExclusive(runTask);
+    }
+    return latestRun;
   }
 
   return {
     run: requestRun,
+    waitUntilIdle: () => latestRun,
     dispose() {
       isDisposed = true;
       clearTimeout(timer);

@@ -42,19 +42,31 @@ export function createSyncQueue(
   let hasNetworkReturned = false;
   let isDisposed = false;
 
-  const workers = DESTINATION_IDS.map((destinationId) =>
-    createScheduledTask(() =>
-      drainJobs(destinationId, {
-        database,
-        destination: destinations[destinationId],
-        connectivity,
-        emit,
-        isAwaitingAmendment,
-        isDisposed: () => isDisposed,
-      }),
-    ),
+  function handleEvent(event: SyncEvent): void {
+    emit(event);
+    // A confirmed send queues an update of the backup.
+    if (event.type === 'attempted' && event.job.destination !== 'cloud') runWorker('cloud');
+  }
+
+  const workers = new Map(
+    DESTINATION_IDS.map((destinationId) => [
+      destinationId,
+      createScheduledTask(() =>
+        drainJobs(destinationId, {
+          database,
+          destination: destinations[destinationId],
+          connectivity,
+          emit: handleEvent,
+          isAwaitingAmendment,
+          isDisposed: () => isDisposed,
+        }),
+      ),
+    ]),
   );
-  let workerRuns: Promise<void>[] = [];
+
+  function runWorker(destinationId: DestinationId): void {
+    void workers.get(destinationId)?.run();
+  }
 
   const dispatcher = createScheduledTask(async () => {
     if ((await database.runTransaction(createJobsForFlaggedWorkouts)) > 0)
@@ -64,7 +76,7 @@ export function createSyncQueue(
       await database.runTransaction(clearRetryDelays);
       hasNetworkReturned = false;
     }
-    workerRuns = workers.map((worker) => worker.run());
+    DESTINATION_IDS.forEach(runWorker);
     return null;
   });
 
@@ -87,12 +99,13 @@ export function createSyncQueue(
     connectivityStore: connectivity.store,
     async runDueJobs() {
       await dispatcher.run();
-      await Promise.all(workerRuns);
+      // In order, since the other workers can start the last one, the backup's, again.
+      for (const worker of workers.values()) await worker.waitUntilIdle();
     },
     dispose() {
       isDisposed = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      [connectivity, dispatcher, ...workers].forEach((disposable) => disposable.dispose());
+      [connectivity, dispatcher, ...workers.values()].forEach((disposable) => disposable.dispose());
     },
   };
 }
