@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StepperField } from '@/components/workout-builder/StepperField';
 import type { IntervalDraft } from '@/lib/plans/draft';
 import { INTERVAL_FIELDS, REST_FIELD } from '@/lib/plans/fields';
-import { WORKOUT_TYPE_LABELS } from '@/utils/formatWorkout';
 
 interface IntervalFieldsProps {
   draft: IntervalDraft;
@@ -16,7 +15,7 @@ export function IntervalFields({ draft, onChange }: IntervalFieldsProps): ReactE
   return (
     <>
       <StepperField
-        label={WORKOUT_TYPE_LABELS[type]}
+        label="Work"
         field={INTERVAL_FIELDS[type]}
         text={draft[type]}
         onChangeText={(text) => onChange({ ...draft, [type]: text })}

@@ -7,7 +7,6 @@ import { MAX_MONITOR_DURATION_S } from '@/lib/monitor/monitorPlan';
 import { WORKOUT_FIELDS } from '@/lib/plans/fields';
 import type { PieceTarget } from '@/types/plan';
 import { formatDuration } from '@/utils/format';
-import { WORKOUT_TYPE_LABELS } from '@/utils/formatWorkout';
 
 const PRESETS: Record<PieceTarget['type'], { label: string; value: number }[]> = {
   distance: [
@@ -34,7 +33,7 @@ export function PieceSection({ type, text, onChangeText }: PieceSectionProps): R
   return (
     <View className="gap-1">
       <StepperField
-        label={WORKOUT_TYPE_LABELS[type]}
+        label={`Workout ${type}`}
         field={field}
         text={text}
         onChangeText={onChangeText}

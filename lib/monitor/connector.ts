@@ -84,6 +84,12 @@ export class Connector {
     this.dependencies.store.setState({ status: 'disconnected', monitor: null, failure: null });
   }
 
+  /** As `disconnect`, without a store update or an event. */
+  dispose(): void {
+    this.commands = null;
+    this.disconnect();
+  }
+
   private startSessionIfPoweredOn(monitor: MonitorIdentity): void {
     const { bluetoothState } = this.dependencies.store.getState();
     // Location is needed only to scan.

@@ -45,7 +45,6 @@ export function createMonitorConnection({
   let isDisposed = false;
 
   function emit(event: MonitorEvent): void {
-    if (isDisposed) return;
     const { dragFactor, strapHr } = store.getState();
     if (event.kind === 'status' && event.dragFactor !== null && event.dragFactor !== dragFactor)
       store.setState({ dragFactor: event.dragFactor });
@@ -82,7 +81,8 @@ export function createMonitorConnection({
   return {
     store,
     subscribe: events.subscribe,
-    ...scanner,
+    startScan: scanner.startScan,
+    stopScan: scanner.stopScan,
     reconnect() {
       if (settings.getState().lastMonitorId === null) return;
       connector.reconnect();
@@ -99,8 +99,8 @@ export function createMonitorConnection({
     dispose() {
       isDisposed = true;
       unsubscribes?.forEach((unsubscribe) => unsubscribe());
-      scanner.stopScan();
-      connector.disconnect();
+      scanner.dispose();
+      connector.dispose();
     },
   };
 }

@@ -18,14 +18,18 @@ export function createScanner({
   bluetooth,
   store,
   refreshBluetoothState,
-}: ScannerDependencies): Pick<MonitorConnection, 'startScan' | 'stopScan'> {
+}: ScannerDependencies): Pick<MonitorConnection, 'startScan' | 'stopScan' | 'dispose'> {
   let isRequested = false;
   let activeScan: { stop: Unsubscribe; timer: ReturnType<typeof setTimeout> } | null = null;
 
-  function finishScan(scanStatus: MonitorState['scanStatus']): void {
+  function cancelActiveScan(): void {
     clearTimeout(activeScan?.timer);
     activeScan?.stop();
     activeScan = null;
+  }
+
+  function finishScan(scanStatus: MonitorState['scanStatus']): void {
+    cancelActiveScan();
     store.setState({ scanStatus });
   }
 
@@ -65,5 +69,6 @@ export function createScanner({
       isRequested = false;
       updateScan();
     },
+    dispose: cancelActiveScan,
   };
 }

@@ -69,12 +69,12 @@ export const scenarios: Scenario[] = [
     'ten-hours',
     async (app) => {
       await app.pressControl('Time', 'radio');
-      await app.fillField('Time', '10:00:00');
+      await app.fillField('Workout time', '10:00:00');
     },
     ['phone', 'smallPhone'],
   ),
   createScenario('field-errors', async (app) => {
-    await app.fillField('Distance', '50');
+    await app.fillField('Workout distance', '50');
     await app.fillField('Target pace', '2.5');
     await app.pressControl('Send to monitor');
   }),
