@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { navigateBack } from '@/components/shell/navigateBack';
 import { useRuntime } from '@/lib/hooks/useRuntime';
-import type { RecorderEvent } from '@/types/live';
+import type { Recorder, RecorderEvent } from '@/types/live';
 
 function navigateForEvent({ type, workoutId }: RecorderEvent, isLiveOpen: boolean): void {
   if (type === 'started' && !isLiveOpen) router.navigate('/live');
@@ -12,12 +12,18 @@ function navigateForEvent({ type, workoutId }: RecorderEvent, isLiveOpen: boolea
   if (type === 'saved' && !isLiveOpen) router.push(`/workout/${workoutId}`);
 }
 
+/** At launch, the monitor can connect mid-row before the first render. */
+function getMissedStartEvent({ store }: Recorder): RecorderEvent | null {
+  const { liveWorkout } = store.getState();
+  return liveWorkout && { type: 'started', workoutId: liveWorkout.id };
+}
+
 /** Opens Live when a workout starts, and its Summary when it is saved. Mounted at the root. */
 export function LiveNavigator(): null {
   const { recorder } = useRuntime();
   const pathname = usePathname();
   // Events can arrive in a burst after the app was suspended; only the latest one matters.
-  const [latestEvent, setLatestEvent] = useState<RecorderEvent | null>(null);
+  const [latestEvent, setLatestEvent] = useState(() => getMissedStartEvent(recorder));
   const handledEventRef = useRef<RecorderEvent | null>(null);
 
   useEffect(

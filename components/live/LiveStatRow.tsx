@@ -13,7 +13,7 @@ import { useTheme } from '@/lib/theme/useTheme';
 const FIGURE_SIZES = { small: 30, medium: 50, large: 66, hero: 108 };
 const MIN_FIGURE_SIZE = 20;
 const VERTICAL_PADDING = 10;
-const COLUMN_GAP = 4;
+const COLUMN_FILL_FRACTION = 0.97;
 
 interface LiveStatRowProps {
   stats: LiveStat[];
@@ -31,7 +31,7 @@ export function LiveStatRow({
   const { colors } = useTheme();
   const { panelWidth, scale } = useLiveLayout();
   const isStale = useLiveWorkout().reconnectDeadlineAt !== null;
-  const columnWidth = panelWidth / stats.length - COLUMN_GAP;
+  const columnWidth = (panelWidth / stats.length) * COLUMN_FILL_FRACTION;
   const figureSize = Math.min(
     Math.max(MIN_FIGURE_SIZE, Math.round(FIGURE_SIZES[size] * scale)),
     ...stats.flatMap(({ value, longestValue }) => [

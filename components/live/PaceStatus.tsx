@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { StatusPill } from '@/components/live/StatusPill';
 import { useLiveWorkout } from '@/components/live/useLiveWorkout';
 import { getPaceDifferenceS, locatePaceBoat } from '@/lib/analysis/paceBoat';
+import { formatPaceDifference } from '@/utils/formatPaceDifference';
 
 /** The difference from the target in words or, when there is no pace, the reason. */
 export function PaceStatus(): ReactElement | null {
@@ -28,9 +29,8 @@ export function PaceStatus(): ReactElement | null {
   const paceBoat = locatePaceBoat(piece, opponent);
   if (paceBoat === null || smoothedPace === null) return null;
   const differenceS = getPaceDifferenceS(smoothedPace, paceBoat.pace);
-  const amount = `${Math.abs(differenceS).toFixed(1)} s`;
-  if (differenceS > 0)
-    return <StatusPill icon={ArrowDown} label={`${amount} slower`} color="pace-behind" />;
-  if (differenceS < 0) return <StatusPill icon={ArrowUp} label={`${amount} faster`} />;
-  return <StatusPill icon={Check} label="On target" />;
+  const label = formatPaceDifference(differenceS);
+  if (differenceS > 0) return <StatusPill icon={ArrowDown} label={label} color="pace-behind" />;
+  if (differenceS < 0) return <StatusPill icon={ArrowUp} label={label} />;
+  return <StatusPill icon={Check} label={label} />;
 }

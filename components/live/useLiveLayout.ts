@@ -11,6 +11,7 @@ const MIN_BOTTOM_MARGIN = 12;
 const LANDSCAPE_PANEL_FRACTION = 0.42;
 const MIN_SCALE = 0.5;
 const MAX_SCALE = 1.9;
+const MIN_PANEL_WIDTH_PER_SCALE = 330;
 
 /** `fixedHeight` is taken by text, and `scaledHeight` by the figures at scale 1. */
 const PAGE_HEIGHTS = {
@@ -47,12 +48,13 @@ export function useLiveLayout(): LiveLayout {
     ? Math.round(contentWidth * LANDSCAPE_PANEL_FRACTION)
     : contentWidth;
   const { fixedHeight, scaledHeight } = PAGE_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
+  const maxScale = Math.min(MAX_SCALE, panelWidth / MIN_PANEL_WIDTH_PER_SCALE);
   return {
     isLandscape,
     isTablet,
     margins,
     mainWidth: isLandscape ? contentWidth - panelWidth - GUTTER : contentWidth,
     panelWidth,
-    scale: clamp((pageHeight - fixedHeight) / scaledHeight, MIN_SCALE, MAX_SCALE),
+    scale: clamp((pageHeight - fixedHeight) / scaledHeight, MIN_SCALE, maxScale),
   };
 }

@@ -12,7 +12,7 @@ const MONITOR_NAME = 'PM5 430123456';
 /** Settings with which the app connects to the simulated monitor at launch. */
 export const REMEMBERED_MONITOR_SETTINGS = {
   lastMonitorId: MONITOR_ID,
-  lastMonitorName: MONITOR_NAME + NAME_SUFFIXES.rowErg,
+  lastMonitorName: MONITOR_NAME,
 };
 
 const UNRELATED_DEVICE: Advertisement = {
