@@ -21,6 +21,7 @@ function Step({ position, children }: { position: number; children: ReactNode })
 export function PairingSteps(): ReactElement {
   const { height, isNarrow } = useWindowLayout();
   const isScanning = useMonitorStore((state) => state.scanStatus === 'scanning');
+  const isConnected = useMonitorStore((state) => state.status === 'connected');
   return (
     <View className="items-center gap-4">
       {/* On a small phone the picture would push the monitors off the screen. */}
@@ -31,15 +32,21 @@ export function PairingSteps(): ReactElement {
         />
       )}
       <Text variant="title" className="text-center">
-        Connect your rower
+        {isConnected ? 'You’re connected' : 'Connect your rower'}
       </Text>
-      <View className="max-w-full gap-2.5">
-        <Step position={1}>Press any button to wake the monitor.</Step>
-        <Step position={2}>
-          Choose <Text variant="label">Connect</Text> on its main menu.
-        </Step>
-        <Step position={3}>Tap the matching number in the list.</Step>
-      </View>
+      {isConnected ? (
+        <Text variant="description" className="text-center">
+          To use another rower, wake its monitor and tap its number in the list.
+        </Text>
+      ) : (
+        <View className="max-w-full gap-2.5">
+          <Step position={1}>Press any button on the monitor.</Step>
+          <Step position={2}>
+            Choose <Text variant="label">Connect</Text> on its menu.
+          </Step>
+          <Step position={3}>Tap its number in the list.</Step>
+        </View>
+      )}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { MonitorStatusBadge } from '@/components/connect/MonitorStatusBadge';
 import { CARD_CLASSES } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { useLiveWorkoutStore } from '@/stores/liveWorkoutStore';
 import { useMonitorStore } from '@/stores/monitorStore';
@@ -43,6 +44,7 @@ function IdleReadings(): ReactElement {
 }
 
 export function MonitorCard(): ReactElement {
+  const { isNarrow } = useWindowLayout();
   const hasLiveWorkout = useLiveWorkoutStore((state) => state.liveWorkout !== null);
   const isConnected = useMonitorStore((state) => state.status === 'connected');
   const title = useMonitorStore((state) => state.monitor?.name ?? 'No rower connected');
@@ -56,14 +58,17 @@ export function MonitorCard(): ReactElement {
       onPress={() => router.navigate('/connect')}
       className={mergeClasses(
         CARD_CLASSES,
-        'flex-row items-center gap-3 py-2.5 pl-2.5 active:opacity-70',
+        'flex-row items-center gap-3 py-2.5 active:opacity-70',
+        !isNarrow && 'pl-2.5',
       )}
     >
-      <IconTile
-        icon={problemIcon ?? Bluetooth}
-        color={isConnected ? 'accent' : 'muted-foreground'}
-      />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1 gap-y-1">
+      {!isNarrow && (
+        <IconTile
+          icon={problemIcon ?? Bluetooth}
+          color={isConnected ? 'accent' : 'muted-foreground'}
+        />
+      )}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
         <View className="max-w-full">
           <Text variant="label">{title}</Text>
           {isConnected && !hasLiveWorkout ? (

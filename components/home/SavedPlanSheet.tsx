@@ -7,6 +7,7 @@ import { PlanOverview } from '@/components/home/PlanOverview';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { SendToMonitorButton } from '@/components/workout-builder/SendToMonitorButton';
+import { useIsSendingWorkout } from '@/lib/hooks/useSendWorkout';
 import { findFavorite } from '@/lib/plans/savedPlans';
 import { useSavedPlansStore } from '@/stores/savedPlansStore';
 import type { WorkoutPlan } from '@/types/plan';
@@ -25,8 +26,10 @@ export function SavedPlanSheet({
   onClose,
 }: SavedPlanSheetProps): ReactElement {
   const favorite = useSavedPlansStore(({ favorites }) => findFavorite(favorites, plan));
+  // The send button reports a refusal, so it stays mounted until the monitor has answered.
+  const isSending = useIsSendingWorkout();
   return (
-    <Sheet title={favorite?.name ?? 'Row it again'} onClose={onClose}>
+    <Sheet title={favorite?.name ?? 'Row it again'} onClose={isSending ? () => undefined : onClose}>
       <PlanOverview plan={plan} />
       <View className="flex-row flex-wrap gap-3">
         <Button

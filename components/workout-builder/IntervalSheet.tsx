@@ -8,11 +8,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { IntervalFields } from '@/components/workout-builder/IntervalFields';
 import { TargetPaceSection } from '@/components/workout-builder/TargetPaceSection';
 import { createIntervalDraft, createPaceDraft } from '@/lib/plans/draft';
+import { PIECE_TYPES } from '@/lib/plans/fields';
 import { parseIntervalDraft } from '@/lib/plans/parseDraft';
 import type { PlannedInterval } from '@/types/plan';
 import { WORKOUT_TYPE_LABELS } from '@/utils/formatWorkout';
 
-const TYPE_OPTIONS = (['distance', 'time'] as const).map((value) => ({
+const TYPE_OPTIONS = PIECE_TYPES.map((value) => ({
   value,
   label: WORKOUT_TYPE_LABELS[value],
 }));

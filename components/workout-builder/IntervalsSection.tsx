@@ -5,13 +5,10 @@ import { Chip } from '@/components/ui/chip';
 import { IntervalFields } from '@/components/workout-builder/IntervalFields';
 import { MixedIntervalList } from '@/components/workout-builder/MixedIntervalList';
 import { StepperField } from '@/components/workout-builder/StepperField';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { PlanDraft } from '@/lib/plans/draft';
-import { INTERVAL_COUNT_FIELD } from '@/lib/plans/fields';
-
-const EQUAL_INTERVAL_OPTIONS = [
-  { type: 'distance', label: 'By distance' },
-  { type: 'time', label: 'By time' },
-] as const;
+import { INTERVAL_COUNT_FIELD, PIECE_TYPES } from '@/lib/plans/fields';
+import { WORKOUT_TYPE_LABELS } from '@/utils/formatWorkout';
 
 interface IntervalsSectionProps {
   draft: PlanDraft;
@@ -20,18 +17,25 @@ interface IntervalsSectionProps {
 
 export function IntervalsSection({ draft, onChange }: IntervalsSectionProps): ReactElement {
   const { isMixed, equalInterval } = draft;
+  const { isNarrow } = useWindowLayout();
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap justify-center gap-x-1.5">
-        {EQUAL_INTERVAL_OPTIONS.map(({ type, label }) => (
+      <View className="flex-row flex-wrap gap-x-1.5">
+        {PIECE_TYPES.map((type) => (
           <Chip
             key={type}
-            label={label}
+            label={isNarrow ? WORKOUT_TYPE_LABELS[type] : `By ${type}`}
             isSelected={!isMixed && equalInterval.type === type}
             onPress={() => onChange({ isMixed: false, equalInterval: { ...equalInterval, type } })}
+            className="grow"
           />
         ))}
-        <Chip label="Mixed" isSelected={isMixed} onPress={() => onChange({ isMixed: true })} />
+        <Chip
+          label="Mixed"
+          isSelected={isMixed}
+          onPress={() => onChange({ isMixed: true })}
+          className="grow"
+        />
       </View>
       {isMixed ? (
         <MixedIntervalList

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { StepperField } from '@/components/workout-builder/StepperField';
@@ -15,7 +15,7 @@ const PRESETS: Record<PieceTarget['type'], { label: string; value: number }[]> =
     { label: 'Half marathon', value: 21_097 },
     { label: 'Marathon', value: 42_195 },
   ],
-  time: [1, 4, 20, 30, 60].map((count) => ({ label: `${count} min`, value: count * 60 })),
+  time: [4, 20, 30, 60, 90].map((count) => ({ label: `${count} min`, value: count * 60 })),
 };
 
 const DURATION_LIMIT_NOTE = `Sent as ${formatDuration(MAX_MONITOR_DURATION_S)}, the monitor’s maximum.`;
@@ -41,22 +41,18 @@ export function PieceSection({ type, text, onChangeText }: PieceSectionProps): R
         unit={type === 'distance' ? 'm' : undefined}
         note={type === 'time' && value > MAX_MONITOR_DURATION_S ? DURATION_LIMIT_NOTE : undefined}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4"
-        contentContainerClassName="grow justify-center gap-1.5 px-4"
-      >
+      {/* One line: presets that do not fit wrap out of view. */}
+      <View className="max-h-11 flex-row flex-wrap gap-x-1.5 overflow-hidden">
         {PRESETS[type].map((preset) => (
           <Chip
             key={preset.value}
             label={preset.label}
             isSelected={preset.value === value}
             onPress={() => onChangeText(field.format(preset.value))}
+            className="grow"
           />
         ))}
-      </ScrollView>
+      </View>
     </View>
   );
 }

@@ -35,10 +35,17 @@ export function createMachineFilter({
   onUnsupportedMachine,
 }: MachineFilterOptions): (packet: MonitorPacket) => void {
   let buffer: MonitorPacket[] | null = isMachineVerified ? null : [];
+  let previousMachine: UnsupportedMachine | null = null;
 
   return (packet) => {
-    const machine = packet.kind === 'paceStatus' ? getUnsupportedMachine(packet.machineType) : null;
-    if (machine !== null) return onUnsupportedMachine(machine);
+    if (packet.kind === 'paceStatus') {
+      const machine = getUnsupportedMachine(packet.machineType);
+      // On a verified rowing machine, a single packet with another type is dropped as malformed.
+      const isConfirmed = buffer !== null || machine === previousMachine;
+      previousMachine = machine;
+      if (machine !== null && isConfirmed) onUnsupportedMachine(machine);
+      if (machine !== null) return;
+    }
     if (buffer === null) return onPacket(packet);
 
     const packets = [...buffer, packet];

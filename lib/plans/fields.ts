@@ -17,6 +17,8 @@ export interface PlanField {
   format(value: number): string;
 }
 
+export const PIECE_TYPES = ['distance', 'time'] as const;
+
 export type PieceFields = Record<PieceTarget['type'], PlanField>;
 
 const DISTANCE_STEPS = [

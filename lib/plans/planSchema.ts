@@ -4,6 +4,7 @@ import {
   INTERVAL_COUNT_FIELD,
   INTERVAL_FIELDS,
   PACE_FIELD,
+  PIECE_TYPES,
   type PlanField,
   REST_FIELD,
   WORKOUT_FIELDS,
@@ -16,7 +17,7 @@ function createValueSchema({ range }: PlanField): z.ZodNumber {
 }
 
 const targetPace = createValueSchema(PACE_FIELD).nullable();
-const pieceShape = { type: z.enum(['distance', 'time']), targetValue: z.int(), targetPace };
+const pieceShape = { type: z.enum(PIECE_TYPES), targetValue: z.int(), targetPace };
 
 const intervalSchema = z
   .object({ ...pieceShape, restDurationS: createValueSchema(REST_FIELD) })

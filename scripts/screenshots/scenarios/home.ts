@@ -70,6 +70,7 @@ export const scenarios: Scenario[] = [
     async (app) => {
       await app.pressControl('Time', 'radio');
       await app.fillField('Workout time', '10:00:00');
+      await app.pressControl('Time', 'radio');
     },
     ['phone', 'smallPhone'],
   ),
