@@ -15,6 +15,11 @@ export interface AppleHealthWorkout extends TimeRange {
   energyKcal: number;
 }
 
+export interface ListedWorkout extends TimeRange {
+  id: string;
+  distanceM: number;
+}
+
 /** `isOwn` is true for an entry that this app wrote. */
 export type AppleHealthEntry<Value> = Value & { isOwn: boolean };
 
@@ -26,7 +31,7 @@ export interface AppleHealthStore {
   requestAccess(types: { read: AppleHealthType[]; write: AppleHealthType[] }): Promise<void>;
   canWrite(type: AppleHealthType): Promise<boolean>;
   /** Workouts that start in `range`. Without read access, only this app's own are listed. */
-  listWorkouts(range: TimeRange): Promise<AppleHealthEntry<{ id: string }>[]>;
+  listWorkouts(range: TimeRange): Promise<AppleHealthEntry<ListedWorkout>[]>;
   /** Resolves to the new workout's UUID. Each call adds a workout. */
   saveWorkout(workout: AppleHealthWorkout): Promise<string>;
   /** Oldest first. `range` includes its start and excludes its end. */

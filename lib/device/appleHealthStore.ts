@@ -13,9 +13,11 @@ const { Activities, Observers, Permissions, Units } = HealthKit.Constants;
 
 const SHARING_AUTHORIZED_STATUS = 2;
 const CALORIES_PER_KILOCALORIE = 1000;
+const METERS_PER_MILE = 1609.344;
 
-// The library's typings omit `sourceId`, and declare as a string an error that is an object.
+// The library's typings omit these fields, and declare as a string an error that is an object.
 type QueriedEntry = HealthValue & { sourceId?: string };
+type QueriedWorkout = QueriedEntry & { id: string; start: string; end: string; distance: number };
 type Callback<Result> = (error: unknown, result: Result) => void;
 
 function callHealthKit<Result>(call: (callback: Callback<Result>) => void): Promise<Result> {
@@ -41,6 +43,11 @@ function toDateOptions({
   endedAt,
 }: TimeRange): Pick<HealthInputOptions, 'startDate' | 'endDate'> {
   return { startDate: new Date(startedAt).toISOString(), endDate: new Date(endedAt).toISOString() };
+}
+
+/** The library's UTC offsets have no colon, a form that `Date.parse` need not accept. */
+function parseTimestamp(text: string): number {
+  return parseISO(text).getTime();
 }
 
 function isOwnEntry({ sourceId }: QueriedEntry): boolean {
@@ -70,7 +77,13 @@ export const appleHealthStore: AppleHealthStore = {
     const entries = await callHealthKit<QueriedEntry[]>((callback) =>
       HealthKit.getSamples(options, callback),
     );
-    return entries.map((entry) => ({ id: String(entry.id), isOwn: isOwnEntry(entry) }));
+    return (entries as QueriedWorkout[]).map((entry) => ({
+      id: entry.id,
+      startedAt: parseTimestamp(entry.start),
+      endedAt: parseTimestamp(entry.end),
+      distanceM: entry.distance * METERS_PER_MILE,
+      isOwn: isOwnEntry(entry),
+    }));
   },
 
   async saveWorkout(workout) {
@@ -92,8 +105,7 @@ export const appleHealthStore: AppleHealthStore = {
       HealthKit.getHeartRateSamples(options, callback),
     );
     return entries.map((entry) => ({
-      // The offset has no colon, a form that `Date.parse` need not accept.
-      sampledAt: parseISO(entry.startDate).getTime(),
+      sampledAt: parseTimestamp(entry.startDate),
       bpm: entry.value,
       isOwn: isOwnEntry(entry),
     }));

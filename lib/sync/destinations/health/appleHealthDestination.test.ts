@@ -115,6 +115,18 @@ test("does not mistake another app's workout for its own", async () => {
   await expect(sendRecord()).resolves.toBe('health-workout-2');
 });
 
+test.each([{ durationS: 481 }, { distanceM: 2001 }])(
+  'writes a second workout with the same start and %j',
+  async (overrides) => {
+    const { store, sendRecord } = await createFixture();
+    await sendRecord(buildRecord());
+
+    await sendRecord(buildRecord(overrides));
+
+    expect(store.workouts).toHaveLength(2);
+  },
+);
+
 test('fails to connect when write access is refused', async () => {
   const store = createFakeAppleHealth();
   setHealthAccess(store.controls, false);

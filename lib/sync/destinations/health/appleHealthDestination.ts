@@ -4,11 +4,13 @@ import {
   getWorkoutRange,
 } from '@/lib/sync/destinations/health/heartRateSamples';
 import { SyncError } from '@/lib/sync/syncError';
-import type { AppleHealthStore } from '@/types/health';
+import type { AppleHealthStore, AppleHealthWorkout } from '@/types/health';
 import type { Account, SyncDestination } from '@/types/sync';
-import type { Workout, WorkoutRecord } from '@/types/workout';
+import type { WorkoutRecord } from '@/types/workout';
 
-const START_TOLERANCE_MS = 500;
+// HealthKit stores times as floating-point seconds, and the library returns distances in miles.
+const TIME_TOLERANCE_MS = 2;
+const DISTANCE_TOLERANCE_M = 0.01;
 
 async function assertWriteAccess(store: AppleHealthStore): Promise<void> {
   if (await store.canWrite('Workout')) return;
@@ -26,15 +28,22 @@ async function requestAccess(store: AppleHealthStore): Promise<Account> {
   return { id: store.kind, label: null };
 }
 
+/** The start alone is not unique: a continued workout or a clock change can repeat it. */
 async function findOwnWorkoutId(
   store: AppleHealthStore,
-  { startedAt }: Workout,
+  { startedAt, endedAt, distanceM }: AppleHealthWorkout,
 ): Promise<string | null> {
   const entries = await store.listWorkouts({
-    startedAt: startedAt - START_TOLERANCE_MS,
-    endedAt: startedAt + START_TOLERANCE_MS,
+    startedAt: startedAt - TIME_TOLERANCE_MS,
+    endedAt: startedAt + TIME_TOLERANCE_MS,
   });
-  return entries.find((entry) => entry.isOwn)?.id ?? null;
+  const match = entries.find(
+    (entry) =>
+      entry.isOwn &&
+      Math.abs(entry.endedAt - endedAt) < TIME_TOLERANCE_MS &&
+      Math.abs(entry.distanceM - distanceM) < DISTANCE_TOLERANCE_M,
+  );
+  return match?.id ?? null;
 }
 
 /** After a timeout another attempt takes over, and a late write would duplicate its entries. */
@@ -72,11 +81,10 @@ async function saveRecord(
   await assertWriteAccess(store);
   await saveMissingHeartRate(store, record, signal);
 
-  const existingId = await findOwnWorkoutId(store, record.workout);
+  const workout = { ...getWorkoutRange(record), distanceM, energyKcal: calories };
+  const existingId = await findOwnWorkoutId(store, workout);
   assertNotAborted(signal);
-  return (
-    existingId ?? store.saveWorkout({ ...getWorkoutRange(record), distanceM, energyKcal: calories })
-  );
+  return existingId ?? store.saveWorkout(workout);
 }
 
 export function createAppleHealthDestination(store: AppleHealthStore): SyncDestination {
