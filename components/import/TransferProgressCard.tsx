@@ -79,7 +79,7 @@ function describeStatus(
         icon,
         color: 'accent',
         title: `${action} in progress`,
-        message: 'You can use the rest of the app while you wait.',
+        message: 'It carries on if you go back.',
       };
   }
 }
@@ -96,6 +96,7 @@ export function TransferProgressCard({
     'Already here': existingCount,
     Skipped: processedCount - addedCount - existingCount,
   };
+  const hasProgress = status === 'running' || (status !== 'completed' && totalCount !== null);
   return (
     <Card className="gap-4">
       <View accessible aria-live="polite" className="flex-row items-center gap-3">
@@ -105,7 +106,7 @@ export function TransferProgressCard({
           <Text variant="caption">{message}</Text>
         </View>
       </View>
-      {status !== 'completed' && (
+      {hasProgress && (
         <View className="gap-2">
           <ProgressBar
             label={`${transfer.action} progress`}
@@ -113,7 +114,7 @@ export function TransferProgressCard({
           />
           <Text variant="caption" isTabular>
             {totalCount === null
-              ? 'No rows found yet'
+              ? 'Looking for rows…'
               : `${formatInteger(processedCount)} of ${formatCount(totalCount, 'row')}`}
           </Text>
         </View>

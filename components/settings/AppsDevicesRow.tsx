@@ -3,17 +3,13 @@ import Cable from 'lucide-react-native/icons/cable';
 import type { ReactElement } from 'react';
 
 import { needsAttention } from '@/components/settings/connections/connectionText';
+import { useConnectionStatuses } from '@/components/settings/connections/useConnectionStatuses';
 import { ListRow } from '@/components/ui/list-row';
-import { useConnectionStatus } from '@/lib/hooks/useConnectionStatus';
 
 export function AppsDevicesRow(): ReactElement {
-  const statusQueries = [
-    useConnectionStatus('logbook'),
-    useConnectionStatus('health'),
-    useConnectionStatus('sharing'),
-    useConnectionStatus('cloud'),
-  ];
-  const hasProblem = statusQueries.some(({ data }) => data !== undefined && needsAttention(data));
+  const hasProblem = Object.values(useConnectionStatuses()).some(
+    (status) => status && needsAttention(status),
+  );
   return (
     <ListRow
       icon={Cable}

@@ -1,7 +1,4 @@
 import { router } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 
@@ -39,11 +36,13 @@ export function SettingsScreen(): ReactElement {
           />
           <ThemeRow />
         </ListSection>
-        <ListSection title="Help and legal">
+        <ListSection title="Help">
           <MonitorLogRow />
-          <ListRow icon={ShieldCheck} title="Privacy" onPress={() => router.navigate('/privacy')} />
-          <ListRow icon={ScrollText} title="Terms" onPress={() => router.navigate('/terms')} />
-          <ListRow icon={Info} title="About" onPress={() => router.navigate('/about')} />
+        </ListSection>
+        <ListSection>
+          <ListRow title="Privacy" onPress={() => router.navigate('/privacy')} />
+          <ListRow title="Terms" onPress={() => router.navigate('/terms')} />
+          <ListRow title="About" onPress={() => router.navigate('/about')} />
         </ListSection>
       </ScrollContent>
     </Screen>

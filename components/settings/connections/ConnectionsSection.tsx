@@ -3,27 +3,27 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ConnectionRow } from '@/components/settings/connections/ConnectionRow';
+import { useConnectionStatuses } from '@/components/settings/connections/useConnectionStatuses';
 import { ListSection } from '@/components/ui/list-section';
 import { Notice } from '@/components/ui/notice';
-import { useConnectionStatus } from '@/lib/hooks/useConnectionStatus';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import { DESTINATION_IDS } from '@/types/sync';
 
-const DETAILS_HINT = 'Tap a connected app for details or to disconnect it.';
+const DETAILS_HINT = 'Tap a connected app for details, or to disconnect.';
 const ICLOUD_NOTE =
-  'Apple allows no heart rate in iCloud, so the backup leaves it out. Connect Apple Health too, and a restore reads it back from there.';
+  'iCloud backup leaves out heart rate, as Apple requires. Apple Health keeps it, if connected.';
 
 export function ConnectionsSection(): ReactElement {
   const isICloud = useRuntime().services.cloudProvider.kind === 'iCloud';
-  const isSendingToBoth = [useConnectionStatus('logbook'), useConnectionStatus('sharing')].every(
-    ({ data }) => data?.state === 'on',
+  const statuses = useConnectionStatuses();
+  const isSendingToBoth = statuses.logbook?.state === 'on' && statuses.sharing?.state === 'on';
+  const hasConnection = Object.values(statuses).some(
+    (status) => status && status.state !== 'disconnected',
   );
+  const notes = [hasConnection && DETAILS_HINT, isICloud && ICLOUD_NOTE].filter(Boolean);
   return (
     <View className="gap-3">
-      <ListSection
-        title="Send my rows to"
-        footer={isICloud ? `${DETAILS_HINT} ${ICLOUD_NOTE}` : DETAILS_HINT}
-      >
+      <ListSection title="Send my rows to" footer={notes.join('\n') || undefined}>
         {DESTINATION_IDS.map((destinationId) => (
           <ConnectionRow key={destinationId} destinationId={destinationId} />
         ))}

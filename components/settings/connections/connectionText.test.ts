@@ -18,7 +18,7 @@ test.each([
   ['All rows sent', {}],
   ['alex · All rows sent', { accountLabel: 'alex' }],
   ['214 rows sent', { earlierWorkoutCount: 3 }],
-  ['Ready for your next row', { sentCount: 0 }],
+  ['Connected', { sentCount: 0 }],
   ['1 row waiting', { waitingCount: 1 }],
   ['2 rows failed', { failedCount: 2, waitingCount: 1 }],
   ['214 rows · today 06:50', { destination: 'cloud' }],

@@ -39,7 +39,7 @@ function describeProgress({
 }: ConnectionStatus): string {
   if (failedCount > 0) return `${formatCount(failedCount, 'row')} failed`;
   if (waitingCount > 0) return `${formatCount(waitingCount, 'row')} waiting`;
-  if (sentCount === 0) return 'Ready for your next row';
+  if (sentCount === 0) return 'Connected';
   if (destination === 'cloud') {
     return joinDetails([
       formatCount(sentCount, 'row'),

@@ -1,0 +1,117 @@
+import { createSampleHistory } from '@/dev/samples/sampleHistory';
+import type { AppDriver } from '@/scripts/screenshots/appDriver';
+import type { Scenario } from '@/scripts/screenshots/scenario';
+import {
+  connectDestinations,
+  enableAirplaneMode,
+  removeClientKeys,
+} from '@/scripts/screenshots/steps/connections';
+import { connectMonitor } from '@/scripts/screenshots/steps/rowing';
+import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
+import { DESTINATION_IDS } from '@/types/sync';
+
+const screen = 'apps-devices';
+const TOAST_DURATION_MS = 5000;
+
+function openScreen(app: AppDriver): Promise<void> {
+  return app.openRoute('/apps-devices');
+}
+
+/** Sends a few workouts to the Logbook and the backup, while Strava rejects its sign-in. */
+async function sendSampleWorkouts(app: AppDriver): Promise<void> {
+  await connectDestinations(app, ['logbook', 'sharing', 'cloud']);
+  await app.environment.evaluate(({ standIns }) => standIns.stravaApi.oauth.revokeTokens());
+  await app.saveRecords(createSampleHistory(7), { needsSyncJobs: true });
+  await openScreen(app);
+  await app.waitForText('All rows sent');
+  await app.waitForText('Signed out');
+  await app.page.waitForTimeout(TOAST_DURATION_MS);
+}
+
+export const scenarios: Scenario[] = [
+  { screen, state: 'new', viewports: ['phone', 'fullLength'], prepare: openScreen },
+  {
+    screen,
+    state: 'connected',
+    viewports: ALL_VIEWPORTS,
+    settings: { weightKg: 82, isWatchEnabled: true },
+    async prepare(app) {
+      await connectMonitor(app);
+      await sendSampleWorkouts(app);
+    },
+  },
+  {
+    screen,
+    state: 'details',
+    async prepare(app) {
+      await sendSampleWorkouts(app);
+      await app.pressControl(/^Concept2 Logbook/);
+    },
+  },
+  {
+    screen,
+    state: 'disconnect',
+    async prepare(app) {
+      await connectDestinations(app, ['logbook']);
+      await openScreen(app);
+      await app.pressControl(/^Concept2 Logbook/);
+      await app.pressControl('Disconnect');
+    },
+  },
+  {
+    screen,
+    state: 'earlier-rows',
+    async prepare(app) {
+      await app.saveRecords(createSampleHistory(7));
+      await openScreen(app);
+      await app.pressControl('Connect Concept2 Logbook');
+      await app.waitForText('Send earlier rows too?');
+    },
+  },
+  {
+    screen,
+    state: 'offline',
+    async prepare(app) {
+      await connectDestinations(app, DESTINATION_IDS);
+      await enableAirplaneMode(app);
+      await openScreen(app);
+      await app.waitForText('forward rows to Strava');
+    },
+  },
+  {
+    screen,
+    state: 'unavailable',
+    async prepare(app) {
+      await removeClientKeys(app);
+      await openScreen(app);
+      await app.waitForText('Not available in this build');
+    },
+  },
+  {
+    screen,
+    state: 'max-heart-rate',
+    async prepare(app) {
+      await openScreen(app);
+      await app.pressControl(/^Max heart rate/);
+      await app.fillField('Or your age', '41');
+    },
+  },
+  {
+    screen,
+    state: 'weight-error',
+    async prepare(app) {
+      await openScreen(app);
+      await app.pressControl(/^Body weight/);
+      await app.fillField('Your weight', '825');
+      await app.pressControl('Save');
+    },
+  },
+  {
+    screen,
+    state: 'units',
+    async prepare(app) {
+      await openScreen(app);
+      await app.pressControl(/^Units/);
+    },
+  },
+];

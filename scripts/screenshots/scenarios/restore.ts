@@ -1,0 +1,61 @@
+import {
+  createSampleBackups,
+  type SampleFile,
+  UNREADABLE_BACKUPS,
+} from '@/dev/cloud/sampleBackups';
+import type { AppDriver } from '@/scripts/screenshots/appDriver';
+import type { Scenario } from '@/scripts/screenshots/scenario';
+import { connectDestinations } from '@/scripts/screenshots/steps/connections';
+import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
+
+const screen = 'restore';
+
+async function openConnected(app: AppDriver, files: SampleFile[]): Promise<void> {
+  await connectDestinations(app, ['cloud']);
+  await app.environment.evaluate(
+    ({ standIns }, cloudFiles) => cloudFiles.forEach(standIns.cloud.putFile),
+    files,
+  );
+  await app.openRoute('/restore');
+}
+
+async function restoreFiles(app: AppDriver, files: SampleFile[]): Promise<void> {
+  await openConnected(app, files);
+  await app.pressControl('Restore my rows');
+  await app.waitForText('Restore finished');
+}
+
+export const scenarios: Scenario[] = [
+  { screen, state: 'not-connected', prepare: (app) => app.openRoute('/restore') },
+  { screen, state: 'empty', prepare: (app) => restoreFiles(app, []) },
+  {
+    screen,
+    state: 'running',
+    async prepare(app) {
+      await openConnected(app, createSampleBackups(30));
+      await app.environment.evaluate(({ runtime, standIns }) => {
+        runtime.workoutWriter.subscribe(() => standIns.cloud.controls.setState({ fault: 'hang' }));
+      });
+      await app.pressControl('Restore my rows');
+      await app.waitForText(/^6 of/);
+    },
+  },
+  {
+    screen,
+    state: 'signed-out',
+    async prepare(app) {
+      await openConnected(app, []);
+      await app.environment.evaluate(({ standIns }) =>
+        standIns.cloud.controls.setState({ isSignedOut: true }),
+      );
+      await app.pressControl('Restore my rows');
+      await app.waitForText('Restore interrupted');
+    },
+  },
+  {
+    screen,
+    state: 'finished',
+    viewports: ALL_VIEWPORTS,
+    prepare: (app) => restoreFiles(app, [...createSampleBackups(14), ...UNREADABLE_BACKUPS]),
+  },
+];
