@@ -5,7 +5,7 @@ import { clamp } from '@/utils/math';
 const MAX_CAMERA_RETREAT_M = 14;
 /** Past these gaps the pace boat is held at the edge of the frame. */
 const MAX_DRAWN_LEAD_M = 17;
-const MAX_DRAWN_DEFICIT_M = 60;
+const MAX_DRAWN_DEFICIT_M = 40;
 
 /** Distances from the camera to the centre of each boat. */
 export interface BoatDepths {

@@ -37,7 +37,7 @@ export interface Camera {
 export function createCamera(width: number, height: number, hasPaceBoat: boolean): Camera {
   const horizonY = height * HORIZON_FRACTION;
   const waterHeight = height - horizonY;
-  const visibleWidthM = LANE_WIDTH_M * (hasPaceBoat ? 2 : 1.5);
+  const visibleWidthM = LANE_WIDTH_M * (hasPaceBoat ? 2.06 : 1.5);
   const nearestBoatScale = Math.min(width / visibleWidthM, waterHeight / MIN_WATER_HEIGHT_M);
   const focalLength = nearestBoatScale * NEAREST_BOAT_DEPTH_M;
   const sternDepthM = NEAREST_BOAT_DEPTH_M - BOAT_LENGTH_M / 2;

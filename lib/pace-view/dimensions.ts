@@ -1,5 +1,5 @@
 // Lanes are half their real width, so that both boats are large on a phone.
-export const LANE_WIDTH_M = 6.8;
+export const LANE_WIDTH_M = 6.6;
 export const ROWER_LANE_X = -LANE_WIDTH_M / 2;
 export const PACE_BOAT_LANE_X = LANE_WIDTH_M / 2;
 

@@ -3,8 +3,8 @@ import { LANE_WIDTH_M } from '@/lib/pace-view/dimensions';
 import { getBowDepthM, type SceneFrame } from '@/lib/pace-view/sceneFrame';
 import { createRectanglePath } from '@/lib/pace-view/svgPaths';
 
-const SIDE_FEATHER_M = 1.9;
-const END_FEATHER_FRACTION = 0.2;
+const SIDE_FEATHER_M = 2.6;
+const END_FEATHER_FRACTION = 0.3;
 
 /**
  * One layer of the water between the two bows. `inset` runs from 0, the outermost layer, to 1.
@@ -16,7 +16,7 @@ export function createGapBandPath(camera: Camera, frame: SceneFrame, inset: numb
   const rowerEnd = 1 / getBowDepthM(frame.rower);
   const paceBoatEnd = 1 / getBowDepthM(frame.paceBoat);
   const feather = (paceBoatEnd - rowerEnd) * END_FEATHER_FRACTION * (inset - 0.5);
-  const halfWidthM = LANE_WIDTH_M - SIDE_FEATHER_M * (inset - 0.3);
+  const halfWidthM = LANE_WIDTH_M - SIDE_FEATHER_M * (inset - 0.35);
   return createRectanglePath(
     camera,
     -halfWidthM,

@@ -60,13 +60,13 @@ export function getSkeleton(pose: StrokePose): Skeleton {
     ],
     hand,
     head: [0, shoulderY + 0.42, shoulderZ],
-    bladeNeck: getOarPoint(pose, 1.7, 0),
+    bladeNeck: getOarPoint(pose, 1.6, 0),
     blade: [
-      getOarPoint(pose, 1.6, 0.03),
-      getOarPoint(pose, 2.25, 0.16),
-      getOarPoint(pose, 2.25, -0.16),
-      getOarPoint(pose, 1.8, -0.2),
-      getOarPoint(pose, 1.6, -0.03),
+      getOarPoint(pose, 1.5, 0.03),
+      getOarPoint(pose, 2.12, 0.16),
+      getOarPoint(pose, 2.12, -0.16),
+      getOarPoint(pose, 1.7, -0.2),
+      getOarPoint(pose, 1.5, -0.03),
     ],
   };
 }

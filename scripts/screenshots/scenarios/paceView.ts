@@ -1,0 +1,89 @@
+import { createSampleRecord } from '@/dev/samples/sampleRecord';
+import type { AppDriver } from '@/scripts/screenshots/appDriver';
+import type { Scenario } from '@/scripts/screenshots/scenario';
+import {
+  INTERVAL_PLAN,
+  PLAN_2K,
+  rowForSeconds,
+  sendWorkout,
+  setSimulator,
+} from '@/scripts/screenshots/steps/rowing';
+import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
+import type { Opponent, WorkoutPlan } from '@/types/plan';
+
+const JUST_ROW: WorkoutPlan = { type: 'justRow', targetPace: null };
+
+async function rowWorkout(
+  app: AppDriver,
+  durationS: number,
+  pace: number,
+  plan = PLAN_2K,
+  opponent: Opponent | null = null,
+): Promise<void> {
+  await sendWorkout(app, plan, opponent);
+  await rowForSeconds(app, durationS, pace);
+}
+
+const states: Pick<Scenario, 'state' | 'viewports' | 'prepare'>[] = [
+  { state: 'waiting', prepare: (app) => sendWorkout(app) },
+  { state: 'level', prepare: (app) => rowWorkout(app, 111, 120) },
+  { state: 'behind', viewports: ALL_VIEWPORTS, prepare: (app) => rowWorkout(app, 307, 121.1) },
+  {
+    state: 'ahead',
+    viewports: ['phone', 'landscape'],
+    prepare: (app) => rowWorkout(app, 298.5, 119.5),
+  },
+  { state: 'far-behind', prepare: (app) => rowWorkout(app, 300, 135) },
+  { state: 'far-ahead', prepare: (app) => rowWorkout(app, 300, 108) },
+  {
+    state: 'finish',
+    viewports: ['phone', 'landscape'],
+    prepare: (app) => rowWorkout(app, 477, 119.8),
+  },
+  {
+    state: 'no-target',
+    viewports: ['phone', 'smallPhone', 'landscape'],
+    prepare: (app) => rowWorkout(app, 120, 127, JUST_ROW),
+  },
+  {
+    state: 'set-target',
+    async prepare(app) {
+      await rowWorkout(app, 120, 127, JUST_ROW);
+      await app.pressControl('Set a target pace');
+    },
+  },
+  {
+    state: 'rest',
+    viewports: ['phone', 'landscape'],
+    prepare: (app) => rowWorkout(app, 130, 111, INTERVAL_PLAN),
+  },
+  {
+    state: 'racing',
+    async prepare(app) {
+      const plan = { ...PLAN_2K, targetPace: null };
+      const opponent = createSampleRecord({
+        plan,
+        pace: 108,
+        startedAt: Date.now(),
+        profile: 'race',
+      });
+      await rowWorkout(app, 90, 108, plan, opponent);
+    },
+  },
+  {
+    state: 'reconnecting',
+    viewports: ['phone', 'landscape'],
+    async prepare(app) {
+      await rowWorkout(app, 200, 121);
+      await setSimulator(app, { isInRange: false });
+      await app.waitForText('Reconnecting');
+    },
+  },
+];
+
+export const scenarios: Scenario[] = states.map((state) => ({
+  ...state,
+  screen: 'live-pace-view',
+  isDarkOnly: true,
+  settings: { lastLivePageId: 'paceView' },
+}));
