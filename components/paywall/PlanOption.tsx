@@ -8,6 +8,7 @@ import { CARD_CLASSES } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { Product } from '@/types/billing';
 
@@ -25,6 +26,7 @@ export function PlanOption({
   isSelected,
   ...props
 }: PlanOptionProps): ReactElement {
+  const { isNarrow } = useWindowLayout();
   const { displayPrice, period } = product;
   const detail = savingPercent > 0 ? `Save ${savingPercent}%` : 'Cancel any time';
   return (
@@ -54,7 +56,7 @@ export function PlanOption({
             {detail}
           </Text>
         </View>
-        <Figure size={26}>{`${displayPrice} / ${period}`}</Figure>
+        <Figure size={isNarrow ? 20 : 26}>{`${displayPrice} / ${period}`}</Figure>
       </View>
     </Pressable>
   );

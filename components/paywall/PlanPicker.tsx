@@ -62,7 +62,7 @@ export function PlanPicker({ flow }: { flow: PurchaseFlow }): ReactElement {
       <Button
         label={isPurchasing ? `Waiting for ${storeName}…` : purchaseLabel}
         isBusy={isPurchasing}
-        disabled={flow.status === 'restoring'}
+        disabled={flow.status === 'restoring' || flow.status === 'pending'}
         onPress={() => flow.purchaseProduct(selectedProduct.id)}
       />
       <Text variant="caption" className="text-center">

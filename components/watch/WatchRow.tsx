@@ -14,7 +14,7 @@ const WATCH_TEXT = {
   ios: {
     name: 'Apple Watch',
     notPaired: 'None paired · Pair one in the Watch app',
-    notInstalled: 'Not installed · Add Pacelane in the Watch app, under Available Apps',
+    notInstalled: 'Not installed · Add Pacelane in the Watch app',
   },
   android: {
     name: 'Wear OS watch',

@@ -148,6 +148,14 @@ describe('purchase', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('accepts no second purchase while one awaits approval', async () => {
+    await launchWithBilling({ purchaseResult: 'pending' });
+
+    await pressControl(TRIAL_LABEL);
+
+    expect(screen.getByRole('button', { name: TRIAL_LABEL })).toBeDisabled();
+  });
+
   test('confirms the subscription when a pending purchase is approved', async () => {
     const app = await launchWithBilling({ purchaseResult: 'pending' });
     await pressControl(TRIAL_LABEL);
