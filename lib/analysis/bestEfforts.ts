@@ -1,9 +1,10 @@
 import { group } from 'd3-array';
 
 import { EFFORT_STANDARDS, getEffortSpeed } from '@/lib/analysis/effortStandards';
+import { type IndexedRun, indexRun } from '@/lib/analysis/lagIndex';
 import { listSampleRuns } from '@/lib/analysis/sampleRuns';
 import { START_POSITION } from '@/lib/analysis/timeline';
-import { findBestWindow, type IndexedRun, indexRun } from '@/lib/analysis/windowSearch';
+import { findBestWindow } from '@/lib/analysis/windowSearch';
 import type { AnalysisInput, BestEffort, EffortStandard } from '@/types/analysis';
 import type { PieceTarget } from '@/types/plan';
 import type { Workout } from '@/types/workout';
