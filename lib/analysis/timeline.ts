@@ -38,6 +38,11 @@ export interface Timeline {
   findPosition(axis: PositionAxis, value: number, end: Position): Position;
 }
 
+const BISECTORS = {
+  t: bisector((position: Position) => position.t),
+  distanceM: bisector((position: Position) => position.distanceM),
+};
+
 const EMPTY_SUM: WeightedSum = { sum: 0, durationS: 0 };
 
 function addWeighted(total: WeightedSum, value: number | null, durationS: number): WeightedSum {
@@ -69,7 +74,7 @@ export function createTimeline(start: Position = START_POSITION): Timeline {
 
   /** The index of the last entry at or before `value`. */
   function findIndex(axis: PositionAxis, value: number): number {
-    return Math.max(0, bisector((entry: Position) => entry[axis]).right(entries, value) - 1);
+    return Math.max(0, BISECTORS[axis].right(entries, value) - 1);
   }
 
   return {

@@ -33,6 +33,7 @@ export class Amendment {
   addSample(sample: StatusSample): boolean {
     const { recording } = this.writer;
     const { workoutState } = sample.status;
+    if (sample.monitorId !== recording.piece.monitorId) return false;
     if (this.isAwaitingEnd && !this.isInWindow(sample.receivedTimeMs)) return false;
     if (isActiveState(workoutState)) return this.isAwaitingEnd && recording.addSample(sample);
     if (this.hasLeftPiece) return true;

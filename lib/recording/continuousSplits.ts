@@ -4,7 +4,7 @@ import type { ReportedResults } from '@/lib/recording/reportedResults';
 import { IntervalType } from '@/types/monitorEnums';
 import type { SplitPacket } from '@/types/monitorPackets';
 
-/** A split packet's counters can be this much later than the split's end. */
+/** A split packet's counter can be this far past the boundary, such as 302.09 s for 300 s. */
 const MAX_PACKET_LAG: Position = { t: 4, distanceM: 20 };
 /** The monitor rounds a split to 0.1 s and 1 m. */
 const MAX_ROUNDING_ERROR: Position = { t: 0.5, distanceM: 1.5 };
@@ -58,7 +58,7 @@ export function buildContinuousSplits(range: SplitRange): SplitValues[] {
     lastGrid = grid;
 
     const { splitDistanceM, splitDurationS, splitNumber } = packet;
-    const splitEnd = to >= end[axis] ? end : timeline.findPosition(axis, to, end);
+    const splitEnd = { t: packet.elapsedS, distanceM: packet.distanceM, [axis]: to };
     if (cursor[axis] - from > MAX_ROUNDING_ERROR[axis]) {
       deriveSplitsUpTo(splitEnd);
       continue;

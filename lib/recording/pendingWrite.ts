@@ -1,4 +1,5 @@
 import { type CheckpointUpdate, updateCheckpoint } from '@/lib/db/checkpointRepository';
+import { markNeedsSyncJobs } from '@/lib/db/workoutRepository';
 import type { RelatedWrite, WorkoutWriter } from '@/lib/db/workoutWriter';
 import type { Database } from '@/types/database';
 import type { WorkoutRecord } from '@/types/workout';
@@ -58,7 +59,11 @@ export function executeWrite(
     case 'save':
       return workoutWriter.saveWorkout(write.record, { needsSyncJobs: true, writeRelated });
     case 'amend':
-      return workoutWriter.amendWorkout(write.record, writeRelated);
+      return workoutWriter.amendWorkout(write.record, async (transaction) => {
+        // The new totals can make a short workout eligible for the Logbook.
+        await markNeedsSyncJobs(transaction, write.record.workout.id);
+        await writeRelated(transaction);
+      });
     case 'checkpoint':
       return database.runTransaction(writeRelated);
   }

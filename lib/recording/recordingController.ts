@@ -91,7 +91,8 @@ export class RecordingController {
   private continueRecording(recording: Recording, sample: StatusSample): void {
     if (!recording.addSample(sample)) {
       const isEndObserved = !isActiveState(sample.status.workoutState) && !sample.isAfterSilence;
-      this.endRecording(isEndObserved ? 'monitor' : 'disconnected', true);
+      const isPieceOver = sample.monitorId === recording.piece.monitorId;
+      this.endRecording(isEndObserved ? 'monitor' : 'disconnected', isPieceOver);
     } else if (recording.hasEnded) {
       this.endRecording('monitor', true);
     } else if (recording.piece.type === 'justRow') {

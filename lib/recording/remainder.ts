@@ -10,6 +10,8 @@ import { roundToDecimals } from '@/utils/math';
 /** Less than this shows as 0 m. */
 const MIN_DISTANCE_M = 1;
 
+const TOTAL_FIELDS = Object.keys(ZERO_TOTALS) as (keyof Totals)[];
+
 /** The part of one interval that belongs to the workout being recorded. */
 export interface IntervalPart {
   interval: PieceInterval;
@@ -36,15 +38,10 @@ export interface Remainder {
 
 /** `totals + factor × other`, never below 0. */
 export function addTotals(totals: Totals, other: Totals, factor = 1): Totals {
-  const add = (field: keyof Totals): number =>
-    Math.max(0, roundToDecimals(totals[field] + factor * other[field], 2));
-  return {
-    durationS: add('durationS'),
-    distanceM: add('distanceM'),
-    calories: add('calories'),
-    restDurationS: add('restDurationS'),
-    restDistanceM: add('restDistanceM'),
-  };
+  const result = { ...ZERO_TOTALS };
+  for (const field of TOTAL_FIELDS)
+    result[field] = Math.max(0, roundToDecimals(totals[field] + factor * other[field], 2));
+  return result;
 }
 
 function findSavedInterval(savedPiece: Piece | null, index: number): PieceInterval | undefined {
