@@ -26,6 +26,10 @@ interface FittedFigureProps {
   children: ReactNode;
 }
 
+function measureWidthEm(text: string, suffix: string): number {
+  return measureFigureWidth(text, 1) + measureFigureWidth(suffix, SUFFIX_SIZE_RATIO);
+}
+
 /** The largest figure that fits a page's main area. */
 export function FittedFigure({
   text,
@@ -38,7 +42,8 @@ export function FittedFigure({
   const { mainWidth, isTablet } = useLiveLayout();
   const { height, onLayout } = useLayoutSize();
   const captionHeight = CAPTION_HEIGHTS[isTablet ? 'tablet' : 'phone'];
-  const widthEm = measureFigureWidth(text, 1) + measureFigureWidth(suffix, SUFFIX_SIZE_RATIO);
+  // Dashes and countdowns take the size of a split, so that the page does not jump between them.
+  const widthEm = Math.max(measureWidthEm(text, suffix), measureWidthEm('0:00', '.0'));
   const maxSize = height > captionHeight ? height - captionHeight : Infinity;
   const size = Math.floor(Math.min((mainWidth * WIDTH_FRACTION) / widthEm, maxSize));
 

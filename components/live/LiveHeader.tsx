@@ -17,7 +17,7 @@ export function LiveHeader(): ReactElement {
     <>
       <View className="flex-row items-center justify-between gap-2">
         {/* The equal sides centre the title; the left one gives way to long text. */}
-        <View className="w-[32%] min-w-9 shrink-[100]">
+        <View className="w-[32%] min-w-9 shrink">
           <IconButton
             icon={ChevronDown}
             label="Minimise"
@@ -26,7 +26,7 @@ export function LiveHeader(): ReactElement {
             onPress={navigateBack}
           />
         </View>
-        <View accessible role="heading" className="shrink">
+        <View accessible role="heading" className="max-w-[46%]">
           <LiveCaption size="large" className="font-semibold text-foreground">
             {formatLiveTitle(workout)}
           </LiveCaption>

@@ -2,7 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LiveNotice } from '@/components/live/LiveNotice';
-import { FOOTER_HEIGHT, HEADER_HEIGHT, useLiveLayout } from '@/components/live/useLiveLayout';
+import {
+  COLUMN_GAP,
+  FOOTER_HEIGHT,
+  HEADER_HEIGHT,
+  useLiveLayout,
+} from '@/components/live/useLiveLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { GUTTER } from '@/lib/theme/tokens';
 
@@ -61,7 +66,7 @@ export function LivePageLayout({
           width: panelWidth,
           marginTop: isLandscape ? headerBottom : 0,
           marginBottom: margins.bottom + FOOTER_HEIGHT,
-          marginLeft: isLandscape ? GUTTER : margins.left,
+          marginLeft: isLandscape ? COLUMN_GAP : margins.left,
           marginRight: margins.right,
         }}
       >

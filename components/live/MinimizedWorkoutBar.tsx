@@ -31,7 +31,8 @@ export function MinimizedWorkoutBar(): ReactElement | null {
   if (workout === null) return null;
 
   const status = formatBarStatus(workout);
-  const stats = [getSplitStat(workout), getDistanceStat(workout), getTimeStat(workout)];
+  const splitStat = { ...getSplitStat(workout), label: '/500 m' };
+  const stats = [splitStat, getDistanceStat(workout), getTimeStat(workout)];
   const statsText = stats.map(({ value, label }) => `${value} ${label}`).join(', ');
   return (
     <View className="border-t border-border bg-card">
@@ -56,7 +57,7 @@ export function MinimizedWorkoutBar(): ReactElement | null {
             value={value}
             label={label}
             size={FIGURE_SIZE}
-            className="items-center gap-0"
+            className="min-w-11 items-center gap-0"
             valueClassName={color === 'pace-behind' ? 'text-pace-behind' : undefined}
           />
         ))}

@@ -7,14 +7,15 @@ import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
+import { getTargetDifferenceS } from '@/components/live/liveStats';
 import { StatusPill } from '@/components/live/StatusPill';
 import { useLiveWorkout } from '@/components/live/useLiveWorkout';
-import { getPaceDifferenceS, locatePaceBoat } from '@/lib/analysis/paceBoat';
 import { formatPaceDifference } from '@/utils/formatPaceDifference';
 
 /** The difference from the target in words or, when there is no pace, the reason. */
 export function PaceStatus(): ReactElement | null {
-  const { phase, piece, opponent, smoothedPace, reconnectDeadlineAt } = useLiveWorkout();
+  const workout = useLiveWorkout();
+  const { phase, piece, reconnectDeadlineAt } = workout;
   if (phase === 'finished') return <StatusPill icon={Flag} label="Row finished" color="accent" />;
   if (reconnectDeadlineAt !== null) return null;
   if (phase === 'waiting') return <StatusPill icon={Play} label="Row to start" color="accent" />;
@@ -26,9 +27,8 @@ export function PaceStatus(): ReactElement | null {
     );
   }
 
-  const paceBoat = locatePaceBoat(piece, opponent);
-  if (paceBoat === null || smoothedPace === null) return null;
-  const differenceS = getPaceDifferenceS(smoothedPace, paceBoat.pace);
+  const differenceS = getTargetDifferenceS(workout);
+  if (differenceS === null) return null;
   const label = formatPaceDifference(differenceS);
   if (differenceS > 0) return <StatusPill icon={ArrowDown} label={label} color="pace-behind" />;
   if (differenceS < 0) return <StatusPill icon={ArrowUp} label={label} />;

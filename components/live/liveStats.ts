@@ -1,5 +1,5 @@
 import { getAveragePace } from '@/lib/analysis/pace';
-import { isBehindTarget } from '@/lib/analysis/paceBoat';
+import { getPaceDifferenceS, isBehindTarget, locatePaceBoat } from '@/lib/analysis/paceBoat';
 import {
   getProjectionTarget,
   getRemainingTarget,
@@ -15,6 +15,7 @@ import {
   formatPace,
   NO_VALUE,
 } from '@/utils/format';
+import { formatPaceDifference } from '@/utils/formatPaceDifference';
 import { formatPieceTarget } from '@/utils/formatWorkout';
 
 export interface LiveStat {
@@ -37,10 +38,24 @@ export function getSplitColor(workout: LiveWorkout): ColorToken {
   return isBehindTarget(workout) ? 'pace-behind' : 'foreground';
 }
 
+/** Seconds by which the smoothed pace is slower than the target. Null when either is missing. */
+export function getTargetDifferenceS({
+  smoothedPace,
+  piece,
+  opponent,
+}: LiveWorkout): number | null {
+  const paceBoat = locatePaceBoat(piece, opponent);
+  return paceBoat === null || smoothedPace === null
+    ? null
+    : getPaceDifferenceS(smoothedPace, paceBoat.pace);
+}
+
+/** When the figure is orange, its label says why, so that colour is not the only signal. */
 export function getSplitStat(workout: LiveWorkout): LiveStat {
+  const differenceS = getTargetDifferenceS(workout) ?? 0;
   return {
     value: workout.pace === null ? NO_VALUE : formatDuration(workout.pace),
-    label: '/500 m',
+    label: differenceS > 0 ? formatPaceDifference(differenceS) : '/500 m',
     longestValue: '10:00',
     color: getSplitColor(workout),
   };

@@ -4,8 +4,9 @@ import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { GUTTER } from '@/lib/theme/tokens';
 import { clamp } from '@/utils/math';
 
-export const HEADER_HEIGHT = 56;
+export const HEADER_HEIGHT = 58;
 export const FOOTER_HEIGHT = 60;
+export const COLUMN_GAP = 24;
 
 const MIN_BOTTOM_MARGIN = 12;
 const LANDSCAPE_PANEL_FRACTION = 0.42;
@@ -53,7 +54,7 @@ export function useLiveLayout(): LiveLayout {
     isLandscape,
     isTablet,
     margins,
-    mainWidth: isLandscape ? contentWidth - panelWidth - GUTTER : contentWidth,
+    mainWidth: isLandscape ? contentWidth - panelWidth - COLUMN_GAP : contentWidth,
     panelWidth,
     scale: clamp((pageHeight - fixedHeight) / scaledHeight, MIN_SCALE, maxScale),
   };

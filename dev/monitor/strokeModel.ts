@@ -1,11 +1,17 @@
+import { sum } from 'd3-array';
+
 import { type Random, sampleRange } from '@/dev/random';
 import { convertPaceToWatts, PACE_DISTANCE_M } from '@/lib/analysis/pace';
 import { clamp } from '@/utils/math';
 import { NEWTONS_PER_POUND_FORCE } from '@/utils/units';
 
-const DRIFT_AMPLITUDE_S = 4;
-const DRIFT_PERIOD_STROKES = 70;
-const PACE_NOISE_S = 0.7;
+/** The periods share no factor, so that the sum does not visibly repeat. */
+const DRIFT_WAVES = [
+  { amplitudeS: 3, periodStrokes: 97 },
+  { amplitudeS: 1.1, periodStrokes: 31 },
+  { amplitudeS: 0.5, periodStrokes: 13 },
+];
+const PACE_NOISE_S = 0.45;
 const FORCE_SAMPLES_PER_S = 55;
 const AVERAGE_TO_PEAK_FORCE_RATIO = 0.56;
 
@@ -30,9 +36,13 @@ export function sampleDriftingPace(
   targetPace: number,
   strokeIndex: number,
 ): number {
-  const angle = (2 * Math.PI * strokeIndex) / DRIFT_PERIOD_STROKES;
+  const driftS = sum(
+    DRIFT_WAVES,
+    ({ amplitudeS, periodStrokes }) =>
+      amplitudeS * Math.cos((2 * Math.PI * strokeIndex) / periodStrokes),
+  );
   const noiseS = sampleRange(random, -PACE_NOISE_S, PACE_NOISE_S);
-  return targetPace - DRIFT_AMPLITUDE_S * Math.cos(angle) + noiseS;
+  return targetPace - driftS + noiseS;
 }
 
 export function sampleStroke(random: Random, pace: number): SimulatedStroke {

@@ -83,6 +83,12 @@ test('returns the same object between strokes', () => {
   expect(summarizeStrokes(strokes)).toBe(summarizeStrokes(strokes));
 });
 
+test('gives no end for an interval whose strokes were missed', () => {
+  const strokes = buildStrokes([{}, {}, { intervalIndex: 2 }]);
+
+  expect(summarizeStrokes(strokes).intervalEndsM).toEqual([20, null, 30]);
+});
+
 test('excludes rest strokes from the peak power', () => {
   expect(
     summarizeStrokes(buildStrokes([{ watts: 200 }, { watts: 400, isRest: true }])).peakWatts,

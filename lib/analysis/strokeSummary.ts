@@ -12,10 +12,12 @@ const SERIES_METRICS = ['pace', 'watts', 'hr'] as const;
 
 type SeriesMetric = (typeof SERIES_METRICS)[number];
 
-/** A workout so far, in a size that does not depend on its length. */
+/** A workout so far, in a size that does not depend on its stroke count. */
 export interface StrokeSummary {
   /** Over work distance. */
   series: Record<SeriesMetric, ChartPoint[]>;
+  /** The work distance at the latest stroke of each interval. Null where no stroke arrived. */
+  intervalEndsM: (number | null)[];
   recentStrokes: Stroke[];
   peakWatts: number | null;
   heartRateHistogram: HeartRateHistogram;
@@ -46,6 +48,7 @@ function createSummarizer(strokes: readonly Stroke[]): () => StrokeSummary {
     hr: new BoundedSeries(SERIES_CAPACITY),
   };
   const heartRateHistogram: HeartRateHistogram = {};
+  const intervalEndsM: (number | null)[] = [];
   let peakWatts = 0;
   let seenCount = 0;
   let summary: StrokeSummary | null = null;
@@ -57,6 +60,8 @@ function createSummarizer(strokes: readonly Stroke[]): () => StrokeSummary {
         getStrokePoints(strokes, index, metric).forEach((point) => series[metric].addPoint(point));
       }
     }
+    for (const stroke of strokes.slice(seenCount))
+      intervalEndsM[stroke.intervalIndex] = stroke.distanceM;
     addStrokesToHistogram(heartRateHistogram, strokes, seenCount);
     seenCount = strokes.length;
   }
@@ -70,6 +75,7 @@ function createSummarizer(strokes: readonly Stroke[]): () => StrokeSummary {
     accumulateNewStrokes();
     summary = {
       series: { pace: listPoints('pace'), watts: listPoints('watts'), hr: listPoints('hr') },
+      intervalEndsM: Array.from(intervalEndsM, (endM) => endM ?? null),
       recentStrokes: strokes.slice(-RECENT_STROKE_COUNT),
       peakWatts: Math.max(peakWatts, getWorkWatts(strokes.at(-1))) || null,
       heartRateHistogram: { ...heartRateHistogram },

@@ -65,6 +65,12 @@ describe('a non-subscriber', () => {
     expect(screen.getByLabelText('2:00 /500 m')).toBeOnTheScreen();
   });
 
+  test('reads in words that the split on a locked page is behind', async () => {
+    await rowOnPage('force', { isPro: false, simulator: { fixedPace: 125 } });
+
+    expect(screen.getByLabelText('2:05 5.0 s slower')).toBeOnTheScreen();
+  });
+
   test('reaches the Summary after closing a paywall behind which the row ended', async () => {
     const app = await rowOnPage('watts', { isPro: false });
     await pressControl('Try Pro free for 2 weeks');

@@ -98,7 +98,7 @@ describe('Split view', () => {
     setSimulator(app, { isPaused: true });
     await rowForSeconds(12);
 
-    expect(getSplitFigure()).toHaveTextContent('–:––.–');
+    expect(getSplitFigure()).toHaveTextContent('–:––');
     expect(getSplitFigure()).toHaveStyle(NORMAL_STYLE);
   });
 
