@@ -7,6 +7,7 @@ import { getRemainder, getTotals, type Remainder } from '@/lib/recording/remaind
 import { ReportedResults } from '@/lib/recording/reportedResults';
 import { SampleStatistics } from '@/lib/recording/sampleStatistics';
 import {
+  type Counters,
   type EventPacket,
   filterStrokeRate,
   isStrokeData,
@@ -96,6 +97,7 @@ export class Recording {
     const piece = advancePiece(previous, sample, intervalIndex, getPlannedIntervals(this.goal));
     this.setPiece(piece, previous.pastIntervals.length);
     this.measureSample(previous.pastIntervals.length);
+    this.placeBufferedStrokes(previous);
     return true;
   }
 
@@ -118,6 +120,17 @@ export class Recording {
     if (isFarFromSample || this.strokeBuffer.strokes.length > 0)
       this.strokeBuffer.addPacket(packet);
     else this.appendStrokeData([packet]);
+  }
+
+  private placeBufferedStrokes({ pastIntervals, counters }: Piece): void {
+    const { strokeBuffer, sample } = this;
+    const isNewInterval = this.piece.pastIntervals.length > pastIntervals.length;
+    if (isNewInterval && sample.isAfterSilence) strokeBuffer.clear();
+    // A stroke behind the previous sample follows a reset that no sample has shown yet.
+    const isPlaceable = (stroke: Counters): boolean =>
+      isNewInterval || stroke.distanceM >= counters.distanceM;
+    if (strokeBuffer.strokes.some(({ stroke }) => isPlaceable(stroke)))
+      this.appendStrokeData(strokeBuffer.takePackets(sample.status, isPlaceable));
   }
 
   private setPiece(piece: Piece, firstChangedIndex: number): void {
@@ -149,6 +162,5 @@ export class Recording {
     });
 
     strokeLog.applySample(this.remainder, this.readings);
-    this.appendStrokeData(this.strokeBuffer.takePackets(status));
   }
 }

@@ -71,6 +71,8 @@ export class StartDetector {
 
     const { checkpoint } = open;
     const { goal } = checkpoint;
+    if (sample.isAfterSilence && intervalIndex > open.piece.pastIntervals.length)
+      this.strokeBuffer.clear();
     open.piece = advancePiece(open.piece, sample, intervalIndex, getPlannedIntervals(goal));
     if (!this.hasUnsavedRowing(open, sample)) {
       if (!isActive) this.removeCheckpoint(monitorId);

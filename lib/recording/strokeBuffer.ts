@@ -23,6 +23,11 @@ export class StrokeBuffer {
     this.strokes[this.strokes.length - 1]?.packets.push(packet);
   }
 
+  /** Call when an interval began during a silence, which leaves the strokes' interval unknown. */
+  clear(): void {
+    this.strokes.length = 0;
+  }
+
   /** Empties the buffer. A stroke far beyond `counters` predates their reset and is dropped. */
   takePackets(
     counters: Counters,

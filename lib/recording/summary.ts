@@ -32,9 +32,12 @@ function getDifference(
 }
 
 /** After a termination, the summary can omit the last interval. */
-function includesCurrent({ pastIntervals, current }: Piece, summary: Summary): boolean {
+function includesCurrent({ pastIntervals, current, isResting }: Piece, summary: Summary): boolean {
   if (pastIntervals.length === 0) return true;
   if (summary.details !== null) return summary.details.splitCount > pastIntervals.length;
+  // Missed work would be mistaken for the last interval in a comparison of the totals.
+  if (pastIntervals.some(({ result }) => result === 'partial'))
+    return isResting || current.result !== 'partial';
   return getDifference(summary, pastIntervals, 'durationS') > current.durationS / 2;
 }
 

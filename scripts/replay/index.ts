@@ -1,10 +1,10 @@
 // Usage: npm run -s replay -- FILE...
-import { install as installFakeTimers } from '@sinonjs/fake-timers';
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { parseCapture } from '@/dev/capture/parseCapture';
 import { replayCapture } from '@/dev/capture/replayCapture';
+import { runWithFakeTimers } from '@/dev/fakeTimers';
 import { listWorkoutReports, type WorkoutReport } from '@/scripts/replay/workoutReport';
 
 /** Ten hours of rowing with force curves take about 40 MB. */
@@ -21,16 +21,10 @@ function readCaptureText(file: string): string {
 
 async function replayFile(file: string): Promise<WorkoutReport[]> {
   const events = parseCapture(readCaptureText(file));
-  const clock = installFakeTimers({
-    now: Date.now(),
-    toFake: ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
-  });
-  try {
-    const database = await replayCapture(events, (durationMs) => clock.tickAsync(durationMs));
-    return await listWorkoutReports(database);
-  } finally {
-    clock.uninstall();
-  }
+  const database = await runWithFakeTimers(Date.now(), (clock) =>
+    replayCapture(events, (durationMs) => clock.tickAsync(durationMs)),
+  );
+  return listWorkoutReports(database);
 }
 
 async function replayFiles(files: string[]): Promise<void> {

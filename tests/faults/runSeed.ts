@@ -1,5 +1,4 @@
-import { install as installFakeTimers } from '@sinonjs/fake-timers';
-
+import { runWithFakeTimers } from '@/dev/fakeTimers';
 import { sampleItem } from '@/dev/random';
 import { FAULTS } from '@/tests/faults/faults';
 import { FaultScenario } from '@/tests/faults/faultScenario';
@@ -113,20 +112,19 @@ async function runScenario(scenario, seed) {
 }
 
 /** Rows one workout under the faults that `seed` selects. Rejects if an invariant is violated. */
-export async function runSeed(seed) {
-  const clock = installFakeTimers({
-    now: Date.parse('2027-01-08T07:00:00Z'),
-    toFake: ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
+export function runSeed(seed) {
+  return runWithFakeTimers(Date.parse('2027-01-08T07:00:00Z'), async (clock) => {
+    const scenario = new FaultScenario(seed, clock);
+    try {
+      const workoutCount = await runScenario(scenario, seed);
+      const faultCount = scenario.faultLog.filter((entry) => !entry.endsWith('relaunch')).length;
+      return { workoutCount, faultCount };
+    } catch (cause) {
+      throw new Error(`seed = ${seed}: ${cause.message}\n${scenario.faultLog.join(', ')}`, {
+        cause,
+      });
+    } finally {
+      scenario.process?.kill();
+    }
   });
-  const scenario = new FaultScenario(seed, clock);
-  try {
-    const workoutCount = await runScenario(scenario, seed);
-    const faultCount = scenario.faultLog.filter((entry) => !entry.endsWith('relaunch')).length;
-    return { workoutCount, faultCount };
-  } catch (cause) {
-    throw new Error(`seed = ${seed}: ${cause.message}\n${scenario.faultLog.join(', ')}`, { cause });
-  } finally {
-    scenario.process?.kill();
-    clock.uninstall();
-  }
 }
