@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { CardList } from '@/components/history/CardList';
 import { AnalyzedWorkoutRow } from '@/components/insights/AnalyzedWorkoutRow';
 import { formatDateRange } from '@/components/insights/formatDateRange';
 import { PageButtons } from '@/components/insights/PageButtons';
@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { getFourWeekRange } from '@/lib/analysis/trends';
 import { useAnalyzedWorkouts } from '@/lib/hooks/useAnalyzedWorkouts';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
-import { GUTTER } from '@/lib/theme/tokens';
+import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { AnalyzedWorkout } from '@/types/analysis';
 import type { DateRange } from '@/utils/calendar';
 
@@ -36,7 +36,8 @@ export function AnalyzedWorkoutList({
   Summary,
   RowContent,
 }: AnalyzedWorkoutListProps): ReactElement {
-  const { isWide } = useWindowLayout();
+  const { isWide, isLandscape } = useWindowLayout();
+  const hasColumns = isWide && isLandscape;
   const [pageIndex, setPageIndex] = useState(0);
   const range = getFourWeekRange(historyRange.to, pageIndex);
   const query = useAnalyzedWorkouts(range);
@@ -56,24 +57,26 @@ export function AnalyzedWorkoutList({
 
   function renderPeriod(items: AnalyzedWorkout[]): ReactElement {
     const summary = <Summary items={items} heading={heading} />;
-    if (items.length === 0) return <ScrollContent>{summary}</ScrollContent>;
     return (
-      <View className="w-full max-w-[1080px] flex-1 flex-row self-center">
-        {isWide && (
+      <View
+        className={mergeClasses(
+          'w-full flex-1 flex-row self-center',
+          hasColumns ? 'max-w-[924px]' : 'max-w-[640px]',
+        )}
+      >
+        {hasColumns && (
           <View className="flex-1">
             <ScrollContent className="pr-0">{summary}</ScrollContent>
           </View>
         )}
         <View className="flex-1">
-          <FlashList
+          <CardList
             data={items}
             keyExtractor={({ workout }) => workout.id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ padding: GUTTER }}
             ListHeaderComponent={
-              <View className="gap-3 pb-2">
-                {!isWide && summary}
-                <Text variant="heading">By row</Text>
+              <View className="gap-3 pb-2 pt-1">
+                {!hasColumns && summary}
+                {items.length > 0 && <Text variant="heading">By row</Text>}
               </View>
             }
             renderItem={({ item, index }) => (

@@ -57,6 +57,7 @@ const SESSIONS_BY_CYCLE_DAY: Partial<Record<number, Session>> = {
   40: createDistanceSession(6000, 26),
 };
 
+const STEADY_PROFILES: SpeedProfile[] = ['even', 'even', 'negativeSplit', 'fade'];
 const LATEST_NOTE = 'Quick start. Hung on through the third 500.';
 const NOTES = [
   'Legs heavy from yesterday.',
@@ -86,7 +87,7 @@ function createSessionOptions(session: Session, ageDays: number): SampleOptions 
     plan: createPlan(session, Math.round(plannedPace)),
     pace: plannedPace + (isToday ? 0 : sampleRange(random, -0.7, 0.7)),
     startedAt: Math.min(dayStartAt + startMinute * MS_PER_MINUTE, Date.now() - 30 * MS_PER_MINUTE),
-    profile: session.profile,
+    profile: session.profile ?? sampleItem(random, STEADY_PROFILES),
     hasHeartRate: ageDays < 7 || random() < HEART_RATE_PROBABILITY,
     note: isToday ? LATEST_NOTE : note,
   };

@@ -2,7 +2,7 @@ import type { Position } from '@/lib/analysis/timeline';
 import type { StrokeSample } from '@/types/analysis';
 
 // No stroke covers this distance, even with the flywheel running down after it.
-const MAX_STROKE_DISTANCE_M = 50;
+export const MAX_STROKE_DISTANCE_M = 60;
 
 /** Two or more samples with no rest or stopped clock between them. Both series strictly increase. */
 export interface SampleRun {

@@ -1,9 +1,11 @@
-import { router } from 'expo-router';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { StartWorkoutButton } from '@/components/workout-builder/StartWorkoutButton';
+import type { WorkoutPlan } from '@/types/plan';
+
+const PLAN_2K: WorkoutPlan = { type: 'distance', targetValue: 2000, targetPace: null };
 
 export function Missing2kNotice(): ReactElement {
   return (
@@ -13,12 +15,12 @@ export function Missing2kNotice(): ReactElement {
       title="Row a 2k to unlock"
       message="Your bands come from your best 2,000 m."
     >
-      <Button
+      <StartWorkoutButton
         variant="secondary"
         size="small"
-        label="Row"
-        aria-label="Start a row"
-        onPress={() => router.navigate('/')}
+        label="Start"
+        aria-label="Start a 2k"
+        plan={PLAN_2K}
       />
     </Notice>
   );

@@ -3,6 +3,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { EffortRow } from '@/components/insights/bests/EffortRow';
 import {
   formatEffortScope,
@@ -11,7 +12,6 @@ import {
   formatStandardName,
 } from '@/components/insights/bests/formatEffort';
 import { ProgressionCard } from '@/components/insights/bests/ProgressionCard';
-import { EmptyTab } from '@/components/insights/EmptyTab';
 import { QueryContent } from '@/components/insights/QueryContent';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -19,6 +19,7 @@ import { ListSection } from '@/components/ui/list-section';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
+import { RaceButton } from '@/components/workout-builder/RaceButton';
 import { getEffortPace } from '@/lib/analysis/effortStandards';
 import { useBestProgression } from '@/lib/hooks/useBestProgression';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
@@ -54,12 +55,15 @@ function CurrentBestCard({ best }: { best: PersonalBest }): ReactElement {
           label="average /500 m"
         />
       </View>
-      <Button
-        variant="secondary"
-        size="small"
-        label="Open this row"
-        onPress={() => openWorkout(best)}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="secondary"
+          label="Open this row"
+          className="grow px-3"
+          onPress={() => openWorkout(best)}
+        />
+        <RaceButton workout={best.workout} variant="primary" className="grow px-3" />
+      </View>
     </Card>
   );
 }
@@ -71,7 +75,7 @@ export function BestDetail({ effortKey }: { effortKey: EffortKey }): ReactElemen
   function renderProgression(progression: PersonalBest[]): ReactElement {
     if (progression.length === 0) {
       return (
-        <EmptyTab
+        <EmptyHistory
           icon={Trophy}
           title={`No best ${name} yet`}
           message="Row one on its own or inside a longer row."

@@ -3,9 +3,9 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { BestDetail } from '@/components/insights/bests/BestDetail';
 import { BestList } from '@/components/insights/bests/BestList';
-import { EmptyTab } from '@/components/insights/EmptyTab';
 import { QueryContent } from '@/components/insights/QueryContent';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -42,13 +42,14 @@ function SinglePaneBests({ bests }: BestsLayoutProps): ReactElement {
 }
 
 function TwoPaneBests({ bests }: BestsLayoutProps): ReactElement {
+  const { isTablet } = useWindowLayout();
   const [preferredKey, setPreferredKey] = useState<EffortKey>(STANDARD_2K.key);
   const selectedKey = (bests.find((best) => best.key === preferredKey) ?? bests[0]).key;
   return (
     <View className="w-full max-w-[1080px] flex-1 flex-row self-center">
       <View className="flex-1">
         <ScrollContent className="pr-0">
-          <Text variant="heading">Personal Bests</Text>
+          {isTablet && <Text variant="heading">Personal Bests</Text>}
           {TYPE_OPTIONS.map(({ value, label }) => (
             <BestList
               key={value}
@@ -76,7 +77,7 @@ export function BestsTab(): ReactElement {
         bests.length > 0 ? (
           <Layout bests={bests} />
         ) : (
-          <EmptyTab
+          <EmptyHistory
             icon={Trophy}
             title="No bests yet"
             message="Row 500 m or one minute to set your first. A fast stretch inside a longer row counts too."

@@ -33,7 +33,8 @@ export function EffortRow({
   onPress,
 }: EffortRowProps): ReactElement {
   const { isNarrow } = useWindowLayout();
-  const scope = formatEffortScope(best);
+  const details = [formatEffortPace(best), detail];
+  const captionLines = [...(isNarrow ? details : [joinDetails(details)]), formatEffortScope(best)];
   const selectionClass = isSelected ? 'text-accent' : undefined;
   return (
     <Pressable
@@ -49,8 +50,7 @@ export function EffortRow({
           </Text>
           {badge}
         </View>
-        <Text variant="caption">{joinDetails([formatEffortPace(best), detail])}</Text>
-        {scope !== null && <Text variant="caption">{scope}</Text>}
+        <Text variant="caption">{captionLines.filter(Boolean).join('\n')}</Text>
       </View>
       <Figure size={isNarrow ? 24 : 28} className={selectionClass}>
         {formatEffortValue(best)}

@@ -1,8 +1,8 @@
 import Activity from 'lucide-react-native/icons/activity';
 import type { ReactElement } from 'react';
 
+import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { AnalyzedWorkoutList } from '@/components/insights/AnalyzedWorkoutList';
-import { EmptyTab } from '@/components/insights/EmptyTab';
 import { HistoryRangeContent } from '@/components/insights/HistoryRangeContent';
 import { PacingRowContent } from '@/components/insights/pacing/PacingRowContent';
 import { PacingSummary } from '@/components/insights/pacing/PacingSummary';
@@ -14,7 +14,7 @@ export function PacingTab(): ReactElement {
     <HistoryRangeContent
       subject={SUBJECT}
       emptyState={
-        <EmptyTab
+        <EmptyHistory
           icon={Activity}
           title="No pacing yet"
           message="Finish a row to see how evenly you held your split, and whether you sped up or faded."

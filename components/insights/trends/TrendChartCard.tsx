@@ -13,7 +13,7 @@ import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { TrendPeriod } from '@/types/analysis';
 
 const CHART_HEIGHTS = {
-  phone: { portrait: 200, landscape: 104 },
+  phone: { portrait: 180, landscape: 96 },
   tablet: { portrait: 260, landscape: 420 },
 };
 

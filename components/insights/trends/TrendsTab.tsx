@@ -1,7 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 
-import { EmptyTab } from '@/components/insights/EmptyTab';
+import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { HistoryRangeContent } from '@/components/insights/HistoryRangeContent';
 import { TrendsBrowser } from '@/components/insights/trends/TrendsBrowser';
 
@@ -12,7 +12,7 @@ export function TrendsTab(): ReactElement {
     <HistoryRangeContent
       subject={SUBJECT}
       emptyState={
-        <EmptyTab
+        <EmptyHistory
           icon={ChartColumn}
           title="No trends yet"
           message="Your metres, time, sessions and average split build up here, week by week."

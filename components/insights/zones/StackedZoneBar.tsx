@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,9 +8,13 @@ import { getZoneTimes } from '@/lib/analysis/heartRateZones';
 import { useZoneLowerBounds } from '@/lib/hooks/useZoneLowerBounds';
 import { useTheme } from '@/lib/theme/useTheme';
 import type { AnalyzedWorkout } from '@/types/analysis';
-import { formatDuration } from '@/utils/format';
+import { formatDuration, joinDetails } from '@/utils/format';
 
-/** One workout's time in each zone, as parts of a single bar. */
+function formatPart({ label, durationS }: { label: string; durationS: number }): string {
+  return `${formatDuration(durationS)} ${label}`;
+}
+
+/** One workout's time in each zone, as parts of a single bar, with the two longest in words. */
 export function StackedZoneBar({ workout, heartRateHistogram }: AnalyzedWorkout): ReactElement {
   const { colors } = useTheme();
   const lowerBounds = useZoneLowerBounds();
@@ -22,24 +27,28 @@ export function StackedZoneBar({ workout, heartRateHistogram }: AnalyzedWorkout)
   );
   const parts = [
     ...zoneDurationsS.map((durationS, index) => ({
-      label: `Zone ${index + 1}`,
+      label: `in Z${index + 1}`,
       color: colors[ZONE_COLORS[index]],
       durationS,
     })),
-    { label: 'Outside the zones', color: colors.border, durationS: belowZonesS + noSignalS },
+    { label: 'in no zone', color: colors.border, durationS: belowZonesS + noSignalS },
   ].filter(({ durationS }) => durationS >= 1);
+  const mainParts = sort(parts, ({ durationS }) => -durationS).slice(0, 2);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={parts
-        .map(({ label, durationS }) => `${label} ${formatDuration(durationS)}`)
-        .join(', ')}
-      className="h-3 flex-row gap-0.5 overflow-hidden rounded-full"
-    >
-      {parts.map(({ label, color, durationS }) => (
-        <View key={label} style={{ flex: durationS, backgroundColor: color }} />
-      ))}
-    </View>
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={parts.map(formatPart).join(', ')}
+        className="h-3 flex-row gap-0.5 overflow-hidden rounded-full"
+      >
+        {parts.map(({ label, color, durationS }) => (
+          <View key={label} style={{ flex: durationS, backgroundColor: color }} />
+        ))}
+      </View>
+      <Text aria-hidden variant="caption" className="-mb-1">
+        {joinDetails(mainParts.map(formatPart))}
+      </Text>
+    </>
   );
 }

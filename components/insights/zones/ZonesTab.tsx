@@ -1,8 +1,8 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 
+import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { AnalyzedWorkoutList } from '@/components/insights/AnalyzedWorkoutList';
-import { EmptyTab } from '@/components/insights/EmptyTab';
 import { HistoryRangeContent } from '@/components/insights/HistoryRangeContent';
 import { StackedZoneBar } from '@/components/insights/zones/StackedZoneBar';
 import { ZonesSummary } from '@/components/insights/zones/ZonesSummary';
@@ -14,7 +14,7 @@ export function ZonesTab(): ReactElement {
     <HistoryRangeContent
       subject={SUBJECT}
       emptyState={
-        <EmptyTab
+        <EmptyHistory
           icon={HeartPulse}
           title="No zones yet"
           message="Row with your watch or a chest strap to see how long you spend in each heart-rate zone."
