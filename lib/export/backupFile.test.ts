@@ -52,7 +52,7 @@ test.each([
   ['a date out of range', (file) => (file.workout.startedAt = 1e18)],
   ['an unfinished workout', (file) => (file.workout.status = 'recording')],
   ['a short stroke row', (file) => file.strokes.rows[0].pop()],
-  ['a missing stroke', (file) => file.strokes.rows.shift()],
+  ['strokes out of order', (file) => file.strokes.rows.reverse()],
   ['a repeated split', (file) => file.splits.push(file.splits[0])],
 ])('reports a file with %s as corrupt', (_, editFile) => {
   expect(decodeAfterEdit(editFile)).toBe('corrupt');

@@ -1,3 +1,4 @@
+import { pairs } from 'd3-array';
 import { z } from 'zod';
 
 import {
@@ -27,8 +28,8 @@ export interface Backup {
 
 export type BackupFault = 'corrupt' | 'newerFormat';
 
-function hasConsecutiveIndexes(items: { index: number }[]): boolean {
-  return items.every((item, index) => item.index === index);
+function hasIncreasingIndexes(items: { index: number }[]): boolean {
+  return pairs(items).every(([previous, next]) => next.index > previous.index);
 }
 
 // A table names each field once, which halves the size of a file.
@@ -44,8 +45,8 @@ const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int()
 const bodySchema = z.object({
   workout: workoutSchema,
   remoteCopies: z.array(remoteCopySchema),
-  splits: z.array(splitSchema).refine(hasConsecutiveIndexes),
-  strokes: strokeTableSchema.refine(hasConsecutiveIndexes),
+  splits: z.array(splitSchema).refine(hasIncreasingIndexes),
+  strokes: strokeTableSchema.refine(hasIncreasingIndexes),
 });
 
 export function getBackupFileName(workoutId: string): string {
