@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Chip } from '@/components/ui/chip';
 import { createSampleBackups, UNREADABLE_BACKUPS } from '@/dev/cloud/sampleBackups';
 import { ControlGroup } from '@/dev/control-panel/ControlGroup';
+import { FaultChips } from '@/dev/control-panel/FaultChips';
 import type { DevEnvironment } from '@/dev/devEnvironment';
 
 const BACKUP_DAY_COUNT = 180;
@@ -24,14 +25,11 @@ export function CloudControls({ standIns }: DevEnvironment): ReactElement {
         isSelected={isSignedOut}
         onPress={() => controls.setState({ isSignedOut: !isSignedOut })}
       />
-      {FAULTS.map(({ value, label }) => (
-        <Chip
-          key={value}
-          label={label}
-          isSelected={fault === value}
-          onPress={() => controls.setState({ fault: fault === value ? null : value })}
-        />
-      ))}
+      <FaultChips
+        options={FAULTS}
+        fault={fault}
+        onChange={(value) => controls.setState({ fault: value })}
+      />
       <Chip
         label="Add another phone's backups"
         onPress={() => createSampleBackups(BACKUP_DAY_COUNT).forEach(putFile)}

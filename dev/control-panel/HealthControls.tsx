@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/chip';
 import { ControlGroup } from '@/dev/control-panel/ControlGroup';
+import { FaultChips } from '@/dev/control-panel/FaultChips';
 import type { DevEnvironment } from '@/dev/devEnvironment';
 import { setHealthAccess } from '@/dev/health/healthControls';
 
@@ -30,14 +31,11 @@ export function HealthControls({ standIns }: DevEnvironment): ReactElement {
           controls.setState({ availability: isAvailable ? 'unsupported' : 'available' })
         }
       />
-      {FAULTS.map(({ value, label }) => (
-        <Chip
-          key={value}
-          label={label}
-          isSelected={fault === value}
-          onPress={() => controls.setState({ fault: fault === value ? null : value })}
-        />
-      ))}
+      <FaultChips
+        options={FAULTS}
+        fault={fault}
+        onChange={(value) => controls.setState({ fault: value })}
+      />
     </ControlGroup>
   );
 }
