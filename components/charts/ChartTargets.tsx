@@ -6,8 +6,8 @@ import type { LineGeometry } from '@/components/charts/lineGeometry';
 import { useSvgId } from '@/components/charts/useSvgId';
 import type { ChartTarget } from '@/types/chart';
 
-// Slightly wider than the main line, so that none of its colour shows at the edges.
-const SLOWER_LINE_WIDTH = 2.4;
+// The orange line is this much wider than the main one, so that it covers it completely.
+const OVERDRAW_WIDTH = 0.4;
 
 interface ChartTargetsProps {
   targets: readonly ChartTarget[];
@@ -21,7 +21,8 @@ export function ChartTargets({
   highlightsSlower,
 }: ChartTargetsProps): ReactElement {
   const clipId = useSvgId();
-  const { plot, xScale, linePath } = geometry;
+  const { plot, xScale, linePath, lineWidth } = geometry;
+  const strokeWidth = lineWidth + OVERDRAW_WIDTH;
   const lines = targets.map(({ fromX, toX, y }) => ({
     left: xScale(fromX),
     right: xScale(toX),
@@ -30,7 +31,7 @@ export function ChartTargets({
   // The region starts below the line's own thickness, because equal to the target is not slower.
   const slowerRegions = lines.map(
     ({ left, right, y }) =>
-      `M${left},${y + SLOWER_LINE_WIDTH / 2}H${right}V${plot.bottom + SLOWER_LINE_WIDTH}H${left}Z`,
+      `M${left},${y + strokeWidth / 2}H${right}V${plot.bottom + strokeWidth}H${left}Z`,
   );
   return (
     <>
@@ -50,7 +51,7 @@ export function ChartTargets({
           <ChartLine
             d={linePath}
             color="pace-behind"
-            strokeWidth={SLOWER_LINE_WIDTH}
+            strokeWidth={strokeWidth}
             clipPath={`url(#${clipId})`}
           />
         </>

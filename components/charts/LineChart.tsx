@@ -40,9 +40,9 @@ export function LineChart({
           {bands.length > 0 && <ChartBands bands={bands} geometry={geometry} />}
           <ChartArea path={geometry.areaPath} color={color} />
           {geometry.comparisonPath !== '' && (
-            <ChartLine d={geometry.comparisonPath} color="muted-foreground" strokeWidth={1.5} />
+            <ChartLine d={geometry.comparisonPath} color="muted-foreground" strokeWidth={1.25} />
           )}
-          <ChartLine d={geometry.linePath} color={color} />
+          <ChartLine d={geometry.linePath} color={color} strokeWidth={geometry.lineWidth} />
           {targets.length > 0 && (
             <ChartTargets
               targets={targets}

@@ -18,6 +18,10 @@ import type { ChartPoint, ChartTarget, Extent } from '@/types/chart';
 
 export const MARKER_RADIUS = 4;
 
+const LINE_WIDTH = 2;
+// A downsampled line alternates between peaks, which a thick stroke would merge into a block.
+const DOWNSAMPLED_LINE_WIDTH = 1.25;
+
 export interface LineData {
   points: readonly ChartPoint[];
   xAxis: ChartAxis;
@@ -41,6 +45,7 @@ export interface LineGeometry {
   /** The vertices of `linePath`. */
   pixels: Pixel[];
   linePath: string;
+  lineWidth: number;
   areaPath: string;
   comparisonPath: string;
 }
@@ -97,6 +102,7 @@ export function createLineGeometry(data: LineData, size: LayoutSize): LineGeomet
     xLabels: listXLabels(xExtent, xAxis, xScale, plot),
     pixels: segments.flat(),
     linePath: segments.map(createLinePath).join(''),
+    lineWidth: points.length > plot.right - plot.left ? DOWNSAMPLED_LINE_WIDTH : LINE_WIDTH,
     areaPath: segments.map((segment) => createAreaPath(segment, plot)).join(''),
     comparisonPath: projectSegments(comparisonPoints, xScale, plot).map(createLinePath).join(''),
   };

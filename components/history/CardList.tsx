@@ -4,7 +4,10 @@ import { type ReactElement, useRef } from 'react';
 
 import { GUTTER } from '@/lib/theme/tokens';
 
-const CONTENT_STYLE = { paddingHorizontal: GUTTER, paddingVertical: 12 };
+const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: GUTTER, paddingVertical: 12 };
+
+// Centres an empty or error state in the space below the header.
+const FOOTER_STYLE = { flexGrow: 1 };
 
 // By default FlashList would keep a newly saved workout hidden above the first visible one.
 const POSITION_MAINTENANCE = { disabled: true };
@@ -17,6 +20,7 @@ export function CardList<Item>(props: FlashListProps<Item>): ReactElement {
     <FlashList
       ref={listRef}
       contentContainerStyle={CONTENT_STYLE}
+      ListFooterComponentStyle={FOOTER_STYLE}
       maintainVisibleContentPosition={POSITION_MAINTENANCE}
       {...props}
     />

@@ -47,7 +47,7 @@ export function HistoryList(selection: WorkoutSelection): ReactElement {
         <EmptyState
           icon={ListFilter}
           title={EMPTY_FILTER_TITLES[type]}
-          message="Row one and it will appear here."
+          message="When you row one, it will appear here."
         >
           <Button variant="outline" label="Show all rows" onPress={() => setType(null)} />
         </EmptyState>

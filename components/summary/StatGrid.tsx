@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { LabeledValue } from '@/components/summary/workoutTotals';
 import { Stat } from '@/components/ui/stat';
@@ -17,9 +17,10 @@ function fitStats(stats: readonly LabeledValue[], columnWidth: number): number {
 }
 
 /** Three columns, or four if they fit and save a line. */
-function getColumnCount(stats: readonly LabeledValue[], width: number): number {
+function getColumnCount(stats: readonly LabeledValue[], width: number, fontScale: number): number {
   const savesLine = Math.ceil(stats.length / 4) < Math.ceil(stats.length / 3);
-  const fits = width / 4 >= MIN_COLUMN_WIDTH && fitStats(stats, width / 4) >= MIN_FIGURE_SIZE;
+  const fits =
+    width / 4 >= MIN_COLUMN_WIDTH * fontScale && fitStats(stats, width / 4) >= MIN_FIGURE_SIZE;
   return savesLine && fits ? 4 : 3;
 }
 
@@ -29,7 +30,8 @@ interface StatGridProps {
 }
 
 export function StatGrid({ stats, width }: StatGridProps): ReactElement {
-  const columnWidth = Math.floor(width / getColumnCount(stats, width));
+  const { fontScale } = useWindowDimensions();
+  const columnWidth = Math.floor(width / getColumnCount(stats, width, fontScale));
   const figureSize = fitStats(stats, columnWidth);
   return (
     <View className="flex-row flex-wrap gap-y-3">

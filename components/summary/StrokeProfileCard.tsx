@@ -70,7 +70,9 @@ export function StrokeProfileCard({
           units={units}
         />
       ) : (
-        <Text variant="description">{NO_CURVE_MESSAGES[workout.source]}</Text>
+        <Text variant="description" className="pb-1">
+          {NO_CURVE_MESSAGES[workout.source]}
+        </Text>
       )}
       {stats.length > 0 && <StatGrid stats={stats} width={contentWidth} />}
     </Card>

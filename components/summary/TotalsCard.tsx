@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { fitFigureSize } from '@/lib/theme/figureMetrics';
 import type { WorkoutRecord } from '@/types/workout';
 import { formatPace } from '@/utils/format';
@@ -26,15 +27,16 @@ export function TotalsCard({ record, contentWidth }: TotalsCardProps): ReactElem
   const { workout } = record;
   const [result, otherTotal] = listTotals(workout);
   const pace = formatPace(workout.avgPace);
-  const headlineSize = fitFigureSize(
-    result.value + pace,
-    contentWidth - HEADLINE_SPACING,
-    MAX_HEADLINE_SIZE,
+  // The result takes at least half of the width, and more when it is the longer figure.
+  const headlineSize = Math.min(
+    fitFigureSize(result.value + pace, contentWidth - HEADLINE_SPACING),
+    fitFigureSize(pace, contentWidth / 2 - 1, MAX_HEADLINE_SIZE),
   );
+  const datePattern = useWindowLayout().isNarrow ? 'EEE d MMM yyyy' : 'EEEE d MMMM yyyy';
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="caption">{formatWorkoutStart(workout, 'EEEE d MMMM yyyy · HH:mm')}</Text>
+        <Text variant="caption">{formatWorkoutStart(workout, `${datePattern} · HH:mm`)}</Text>
         <BestBadge workoutId={workout.id} />
       </View>
       <View className="flex-row">

@@ -51,6 +51,7 @@ export const scenarios: Scenario[] = [
     async prepare(app) {
       await openSampleHistory(app);
       await openCalendar(app);
+      await app.page.getByLabel(/\d lifetime metres/).waitFor();
       await app.pressControl('Previous month');
     },
   },
