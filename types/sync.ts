@@ -146,5 +146,5 @@ export interface Delivery {
   mayHaveCopy: boolean;
 }
 
-/** Emitted after a commit. `attempted` carries the job as the attempt left it. */
-export type SyncEvent = { type: 'changed' } | { type: 'attempted'; job: SyncJob };
+/** Emitted after each commit. `copyCreated` is the first confirmation of a job. */
+export type SyncEvent = { type: 'changed' } | { type: 'copyCreated' | 'jobFailed'; job: SyncJob };

@@ -9,10 +9,6 @@ import { DESTINATION_IDS, type SyncDestinations, type SyncJob } from '@/types/sy
 // Longer than Strava usually takes to process an upload, so that one toast covers a workout.
 const BATCH_DURATION_MS = 3000;
 
-function isReportable({ operation, state, isBacklog }: SyncJob): boolean {
-  return !isBacklog && (state === 'failed' || (state === 'sent' && operation === 'send'));
-}
-
 function showBatchToast(jobs: readonly SyncJob[], destinations: SyncDestinations): void {
   const failedJobs = jobs.filter(({ state }) => state === 'failed');
   const reportedJobs = failedJobs.length > 0 ? failedJobs : jobs;
@@ -31,7 +27,7 @@ function showBatchToast(jobs: readonly SyncJob[], destinations: SyncDestinations
   showToast({
     type: 'error',
     title: `Couldn’t send to ${names}`,
-    message: `Your rows are safe. ${action} in Apps & Devices.`,
+    message: `${action} in Apps & Devices.`,
   });
 }
 
@@ -45,7 +41,7 @@ export function SyncToasts(): null {
     const batch: SyncJob[] = [];
     let timer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = sync.subscribe((event) => {
-      if (event.type !== 'attempted' || !isReportable(event.job)) return;
+      if (event.type === 'changed' || event.job.isBacklog) return;
       if (batch.length === 0) {
         timer = setTimeout(
           () => showBatchToast(batch.splice(0), sync.destinations),

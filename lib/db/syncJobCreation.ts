@@ -14,8 +14,8 @@ const ELIGIBILITY_CONDITIONS: Record<DestinationId, string> = {
   cloud: 'TRUE',
 };
 
-/** Creates the jobs of workouts flagged `needsSyncJobs`, and returns the number of such workouts. */
-export async function createJobsForFlaggedWorkouts(transaction: SqlConnection): Promise<number> {
+/** Creates the missing jobs of workouts flagged `needsSyncJobs`, and clears the flags. */
+export async function createJobsForFlaggedWorkouts(transaction: SqlConnection): Promise<void> {
   for (const { destination, accountId, enabled, connectedAt } of await listConnections(
     transaction,
   )) {
@@ -28,11 +28,7 @@ export async function createJobsForFlaggedWorkouts(transaction: SqlConnection): 
       [destination, accountId, enabled ? 'pending' : 'disabled'],
     );
   }
-  const { changes } = await transaction.runAsync(
-    'UPDATE workouts SET needsSyncJobs = 0 WHERE needsSyncJobs = 1',
-    [],
-  );
-  return changes;
+  await transaction.runAsync('UPDATE workouts SET needsSyncJobs = 0 WHERE needsSyncJobs = 1', []);
 }
 
 /** Selects eligible workouts whose send is absent or disabled. Binds a destination and an account. */

@@ -1,19 +1,17 @@
 import { findJobByRemoteCopy, insertJob } from '@/lib/db/syncJobRepository';
-import { deleteWorkoutRow, findWorkout } from '@/lib/db/workoutRepository';
+import { deleteWorkoutRow, selectWorkouts } from '@/lib/db/workoutRepository';
 import { recordDeletion } from '@/lib/sync/queue/jobWrites';
 import type { SqlConnection } from '@/types/database';
 import type { RemoteCopy } from '@/types/sync';
 
-/** An import made before the restore holds the same result, without force curves. */
+/** Of two workouts for one Logbook result, the recorded one is kept: only it has force curves. */
 async function deleteImportedDuplicate(
   transaction: SqlConnection,
-  workoutId: string,
-  copy: RemoteCopy,
+  workoutIds: [string, string],
 ): Promise<void> {
-  const job = await findJobByRemoteCopy(transaction, copy);
-  if (job === null || job.workoutId === workoutId) return;
-  const duplicate = await findWorkout(transaction, job.workoutId);
-  if (duplicate?.source !== 'imported') return;
+  const workouts = await selectWorkouts(transaction, 'WHERE id IN (?, ?)', workoutIds);
+  const duplicate = workouts.find(({ source }) => source === 'imported');
+  if (workouts.length < 2 || duplicate === undefined) return;
   await recordDeletion(transaction, duplicate.id, ['cloud']);
   await deleteWorkoutRow(transaction, duplicate.id);
 }
@@ -24,8 +22,8 @@ export async function restoreRemoteCopies(
   workoutId: string,
   copies: readonly RemoteCopy[],
 ): Promise<void> {
-  for (const copy of copies) {
-    if (copy.destination === 'logbook') await deleteImportedDuplicate(transaction, workoutId, copy);
-    await insertJob(transaction, { ...copy, workoutId, state: 'sent' });
-  }
+  const logbookCopy = copies.find(({ destination }) => destination === 'logbook');
+  const existingJob = logbookCopy && (await findJobByRemoteCopy(transaction, logbookCopy));
+  for (const copy of copies) await insertJob(transaction, { ...copy, workoutId, state: 'sent' });
+  if (existingJob) await deleteImportedDuplicate(transaction, [existingJob.workoutId, workoutId]);
 }

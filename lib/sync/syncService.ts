@@ -4,12 +4,8 @@ import {
   restartBlockedJobs,
   restartFailedJobs,
 } from '@/lib/db/syncJobBulkWrites';
-import {
-  createJobsForEarlierWorkouts,
-  createJobsForFlaggedWorkouts,
-  createOrRestartJob,
-} from '@/lib/db/syncJobCreation';
-import { queueUpdates, recordDeletion } from '@/lib/sync/queue/jobWrites';
+import { createJobsForEarlierWorkouts, createOrRestartJob } from '@/lib/db/syncJobCreation';
+import { queueFlaggedWorkouts, queueUpdates, recordDeletion } from '@/lib/sync/queue/jobWrites';
 import { createSyncQueue, type SyncDependencies, type SyncQueue } from '@/lib/sync/queue/syncQueue';
 import type { SqlConnection } from '@/types/database';
 import {
@@ -41,7 +37,7 @@ type ConnectionWrite = (transaction: SqlConnection, connection: Connection) => P
 
 async function saveConnection(transaction: SqlConnection, connection: Connection): Promise<void> {
   // Workouts saved before this change get their jobs from the previous connections.
-  await createJobsForFlaggedWorkouts(transaction);
+  await queueFlaggedWorkouts(transaction);
   await upsertConnection(transaction, connection);
   await applyConnectionToJobs(transaction, connection.destination);
 }

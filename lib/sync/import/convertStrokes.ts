@@ -1,9 +1,8 @@
 import { convertPaceToWatts } from '@/lib/analysis/pace';
+import { MAX_STROKE_DISTANCE_M } from '@/lib/analysis/sampleRuns';
 import { type LogbookStroke, strokeSchema } from '@/lib/sync/import/resultSchema';
 import type { Split, Stroke, Workout } from '@/types/workout';
 
-// Further than one stroke and the flywheel running down, so strokes are missing.
-const MAX_STROKE_DISTANCE_M = 60;
 // A piece's distance is in whole metres, and a stroke's is not.
 const DISTANCE_TOLERANCE_M = 1;
 

@@ -73,6 +73,13 @@ async function storeOutcome(
   return storeJob(transaction, { ...job, state: 'pending' });
 }
 
+function createEvent(claimedJob: SyncJob, job: SyncJob | null): SyncEvent {
+  if (job === null) return { type: 'changed' };
+  if (job.state === 'failed') return { type: 'jobFailed', job };
+  const isNewCopy = job.remoteId !== claimedJob.remoteId && job.operation !== 'remove';
+  return isNewCopy ? { type: 'copyCreated', job } : { type: 'changed' };
+}
+
 /** Resolves to the destination's error, if any. Rejects only when the database fails. */
 export async function attemptJob(
   dependencies: AttemptDependencies,
@@ -89,6 +96,6 @@ export async function attemptJob(
   const job = await database.runTransaction((transaction) =>
     storeOutcome(transaction, claimedJob, outcome),
   );
-  emit(job === null ? { type: 'changed' } : { type: 'attempted', job });
+  emit(createEvent(claimedJob, job));
   return outcome.type === 'failed' ? outcome.error : null;
 }

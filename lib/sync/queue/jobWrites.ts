@@ -1,8 +1,9 @@
 import { findConnection } from '@/lib/db/connectionRepository';
 import { insertDeletedWorkout } from '@/lib/db/deletedWorkoutRepository';
 import { deleteJobsExceptRemovals } from '@/lib/db/syncJobBulkWrites';
+import { createJobsForFlaggedWorkouts } from '@/lib/db/syncJobCreation';
 import { listRemoteCopies, listWorkoutJobs, updateJob } from '@/lib/db/syncJobRepository';
-import { findWorkout } from '@/lib/db/workoutRepository';
+import { findWorkout, selectWorkouts } from '@/lib/db/workoutRepository';
 import { mayHaveRemoteCopy, requestRemoval, requestUpdate } from '@/lib/sync/queue/jobTransitions';
 import type { SqlConnection } from '@/types/database';
 import type { DestinationId, SyncJob } from '@/types/sync';
@@ -27,6 +28,18 @@ export async function queueUpdates(
       await storeJob(transaction, requestUpdate(job, isBacklog));
     }
   }
+}
+
+/** Queues the workouts flagged `needsSyncJobs` by a save or an amendment, and returns their count. */
+export async function queueFlaggedWorkouts(transaction: SqlConnection): Promise<number> {
+  const workouts = await selectWorkouts(transaction, 'WHERE needsSyncJobs = 1', []);
+  if (workouts.length === 0) return 0;
+  for (const { id } of workouts) {
+    // Has an effect only when an amendment was written after the backup.
+    await queueUpdates(transaction, { workoutId: id, isBacklog: false }, ['cloud']);
+  }
+  await createJobsForFlaggedWorkouts(transaction);
+  return workouts.length;
 }
 
 /** Stores a tombstone, queues a removal at each of `destinationIds` and cancels the other jobs. */

@@ -1,3 +1,4 @@
+import { markNeedsSyncJobs } from '@/lib/db/workoutRepository';
 import {
   createQueueFixture,
   flushPromises,
@@ -65,6 +66,33 @@ describe('job creation', () => {
     await jest.advanceTimersByTimeAsync(1000);
 
     expect([...logbook.copies.values()]).toMatchObject([{ workout: { durationS: 480.1 } }]);
+  });
+});
+
+describe('amendment', () => {
+  async function amendDistance(workoutWriter, distanceM) {
+    await workoutWriter.amendWorkout(buildRecord({ id: WORKOUT_ID, distanceM }), (transaction) =>
+      markNeedsSyncJobs(transaction, WORKOUT_ID),
+    );
+    await flushPromises();
+  }
+
+  test('sends a workout that is no longer short', async () => {
+    const { saveWorkout, workoutWriter, getJob } = await createQueueFixture();
+    await saveWorkout({ distanceM: 99.5 });
+
+    await amendDistance(workoutWriter, 100);
+
+    expect(await getJob()).toMatchObject({ state: 'sent' });
+  });
+
+  test('updates a backup that was already written', async () => {
+    const { saveWorkout, workoutWriter, cloud } = await createQueueFixture(['cloud']);
+    await saveWorkout({ distanceM: 99.5 });
+
+    await amendDistance(workoutWriter, 100);
+
+    expect([...cloud.copies.values()]).toMatchObject([{ workout: { distanceM: 100 } }]);
   });
 });
 

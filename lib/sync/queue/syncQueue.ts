@@ -1,8 +1,8 @@
 import { clearRetryDelays } from '@/lib/db/syncJobBulkWrites';
-import { createJobsForFlaggedWorkouts } from '@/lib/db/syncJobCreation';
 import type { WorkoutWriter } from '@/lib/db/workoutWriter';
 import { type Connectivity, createConnectivity } from '@/lib/sync/connectivity';
 import { drainJobs } from '@/lib/sync/queue/drainJobs';
+import { queueFlaggedWorkouts } from '@/lib/sync/queue/jobWrites';
 import { createScheduledTask } from '@/lib/sync/queue/scheduledTask';
 import type { Database } from '@/types/database';
 import type { NetworkMonitor } from '@/types/network';
@@ -45,7 +45,7 @@ export function createSyncQueue(
   function handleEvent(event: SyncEvent): void {
     emit(event);
     // A confirmed send queues an update of the backup.
-    if (event.type === 'attempted' && event.job.destination !== 'cloud') runWorker('cloud');
+    if (event.type === 'copyCreated' && event.job.destination !== 'cloud') runWorker('cloud');
   }
 
   const workers = new Map(
@@ -69,8 +69,7 @@ export function createSyncQueue(
   }
 
   const dispatcher = createScheduledTask(async () => {
-    if ((await database.runTransaction(createJobsForFlaggedWorkouts)) > 0)
-      emit({ type: 'changed' });
+    if ((await database.runTransaction(queueFlaggedWorkouts)) > 0) emit({ type: 'changed' });
     await connectivity.refresh();
     if (hasNetworkReturned && !isDisposed) {
       await database.runTransaction(clearRetryDelays);
@@ -82,7 +81,7 @@ export function createSyncQueue(
 
   const subscriptions = [
     workoutWriter.subscribe(({ type }) => {
-      if (type === 'saved') void dispatcher.run();
+      if (type === 'saved' || type === 'amended') void dispatcher.run();
     }),
     lifecycle.subscribe((isForeground) => {
       if (isForeground) void dispatcher.run();

@@ -5,6 +5,8 @@ import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
 import { DESTINATION_IDS, type DestinationId } from '@/types/sync';
 
 const HOUR_MS = 3_600_000;
+// A hidden toast stays in the page, so its removal cannot be awaited.
+const TOAST_TIMEOUT_MS = 6000;
 
 async function connectDestinations(
   app: AppDriver,
@@ -27,8 +29,9 @@ async function openNewSummary(
   await app.openRoute(`/workout/${record.workout.id}`);
 }
 
-async function waitForToastToPass(app: AppDriver): Promise<void> {
-  await app.page.waitForTimeout(8000);
+async function waitForToastDismissal(app: AppDriver): Promise<void> {
+  await app.waitForText(/^(Sent|Couldn’t send) to /);
+  await app.page.waitForTimeout(TOAST_TIMEOUT_MS);
 }
 
 export const scenarios: Scenario[] = [
@@ -73,7 +76,7 @@ export const scenarios: Scenario[] = [
       await connectDestinations(app);
       await app.environment.evaluate(({ standIns }) => standIns.stravaApi.oauth.revokeTokens());
       await openNewSummary(app);
-      await waitForToastToPass(app);
+      await waitForToastDismissal(app);
     },
   },
   {
@@ -103,7 +106,7 @@ export const scenarios: Scenario[] = [
     async prepare(app) {
       await connectDestinations(app);
       await openNewSummary(app);
-      await waitForToastToPass(app);
+      await waitForToastDismissal(app);
       await app.pressControl('Delete this row');
     },
   },

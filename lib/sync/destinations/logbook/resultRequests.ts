@@ -11,6 +11,7 @@ import { toLocalDate, toWallClock } from '@/utils/localTime';
 const MAX_PAGE_SIZE = 250;
 
 const savedResultSchema = z.object({ data: z.object({ id: z.int() }) });
+const invalidFieldsSchema = z.object({ errors: z.record(z.string(), z.unknown()) });
 const duplicateSchema = z.object({ id: z.int() });
 const listedResultSchema = z.object({
   id: z.int(),
@@ -33,6 +34,13 @@ interface ResultPage {
 /** A 404 without a JSON body comes from a proxy and says nothing about the result. */
 function isNotFound({ status, json }: HttpResponse): boolean {
   return status === 404 && json !== undefined;
+}
+
+function createValidationError(response: HttpResponse): SyncError {
+  const errors = invalidFieldsSchema.safeParse(response.json).data?.errors ?? {};
+  // A wrong clock is the one cause that the rower can recognise.
+  const userMessage = 'date' in errors ? 'The Logbook didn’t accept this row’s date.' : null;
+  return new SyncError('rejected', createResponseError(response).message, userMessage);
 }
 
 export async function listResults(
@@ -75,6 +83,7 @@ export async function createResult(
   payload: object,
 ): Promise<string> {
   const response = await request('POST', '/results', payload);
+  if (response.status === 422) throw createValidationError(response);
   if (response.status !== 409) return String(parseResponse(response, savedResultSchema).data.id);
 
   const duplicateId =
