@@ -7,6 +7,8 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { Notice } from '@/components/ui/notice';
 
+const TAB_BAR_CLEARANCE = 62;
+
 interface ToastContent {
   type: 'success' | 'error';
   title: string;
@@ -28,7 +30,7 @@ function renderToast({ type, text1, text2 }: ToastConfigParams<unknown>): ReactE
         icon={isError ? TriangleAlert : CircleCheck}
         tone={isError ? 'destructive' : 'success'}
         title={text1}
-        className="shadow-lg shadow-overlay/25"
+        className="bg-muted shadow-lg shadow-overlay/25"
         message={text2 || undefined}
       />
     </View>
@@ -39,5 +41,11 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 60} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+    />
+  );
 }
