@@ -1,4 +1,4 @@
-import { countTenths } from '@/utils/math';
+import { countTenths, truncateToInteger } from '@/utils/math';
 
 /** Shown in place of a figure that has no value. */
 export const NO_VALUE = '–';
@@ -14,7 +14,7 @@ export function formatInteger(value: number): string {
 
 /** 1396.6 → "1,396": whole metres, truncated as on the monitor. */
 export function formatMeters(distanceM: number): string {
-  return formatInteger(Math.floor(countTenths(distanceM) / 10));
+  return formatInteger(truncateToInteger(distanceM));
 }
 
 /** 2000 → "2,000 m" */
@@ -24,7 +24,7 @@ export function formatDistance(distanceM: number): string {
 
 /** 298.7 → "4:58", 5168 → "1:26:08" */
 export function formatDuration(durationS: number): string {
-  const wholeSeconds = Math.floor(countTenths(durationS) / 10);
+  const wholeSeconds = truncateToInteger(durationS);
   const hours = Math.floor(wholeSeconds / 3600);
   const minutes = Math.floor(wholeSeconds / 60) % 60;
   const seconds = padTwoDigits(wholeSeconds % 60);

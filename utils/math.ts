@@ -8,7 +8,11 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 
 /** The whole number of tenths in `value`. The monitor truncates; it never rounds up. */
 export function countTenths(value: number): number {
-  return Math.floor(value * 10 + ROUNDING_TOLERANCE);
+  return Math.floor((value + ROUNDING_TOLERANCE) * 10);
+}
+
+export function truncateToInteger(value: number): number {
+  return Math.floor(value + ROUNDING_TOLERANCE);
 }
 
 export function truncateToTenth(value: number): number {
