@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { formatImprovement, formatStandardName } from '@/components/insights/bests/formatEffort';
+import { joinNames } from '@/components/sync/joinNames';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useWorkoutBests } from '@/lib/hooks/useWorkoutBests';
@@ -16,7 +17,7 @@ export function NewBestCard({ workoutId }: { workoutId: string }): ReactElement 
   if (newBests.length === 0) return null;
 
   const [mainBest, ...otherBests] = newBests;
-  const otherNames = otherBests.map(({ key }) => formatStandardName(key)).join(', ');
+  const otherNames = otherBests.map(({ key }) => formatStandardName(key));
   return (
     <Pressable
       role="button"
@@ -32,7 +33,7 @@ export function NewBestCard({ workoutId }: { workoutId: string }): ReactElement 
         </Text>
         <Text className="text-sm">
           {formatImprovement(mainBest)} than ever before.
-          {otherNames && ` Also your best ${otherNames}.`}
+          {otherNames.length > 0 && ` Also your best ${joinNames(otherNames)}.`}
         </Text>
       </View>
       <Icon icon={ChevronRight} color="highlight" size={18} />

@@ -5,16 +5,13 @@ import type { TextEntries } from '@/dev/storage/memoryStorage';
 import { findWorkout, selectWorkouts } from '@/lib/db/workoutRepository';
 import type { AppRuntime } from '@/lib/runtime/createAppRuntime';
 import type { WorkoutRecord } from '@/types/workout';
+import { delay } from '@/utils/delay';
 
 export const INITIAL_DAY_COUNT = 120;
 
 const INITIAL_LOAD_DELAY_MS = 1000;
 
 type WorkoutStorage = Pick<AppRuntime, 'database' | 'workoutWriter'>;
-
-function waitForTimer(delayMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
-}
 
 /** A training history of about one workout every two days, newest first, ending today. */
 export function createSampleHistory(dayCount: number): WorkoutRecord[] {
@@ -31,7 +28,7 @@ export async function saveSampleHistory(
     if ((await findWorkout(database, record.workout.id)) === null) {
       await workoutWriter.saveWorkout(record, { needsSyncJobs: false });
     }
-    await waitForTimer(0);
+    await delay(0);
   }
 }
 
@@ -41,7 +38,7 @@ export async function saveInitialSamples(
   entries: TextEntries,
 ): Promise<void> {
   if (entries.get(DEV_FLAGS.hasLoadedSamples)) return;
-  await waitForTimer(INITIAL_LOAD_DELAY_MS);
+  await delay(INITIAL_LOAD_DELAY_MS);
   await saveSampleHistory(storage, INITIAL_DAY_COUNT);
   entries.set(DEV_FLAGS.hasLoadedSamples, 'true');
 }

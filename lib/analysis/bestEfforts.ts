@@ -8,7 +8,7 @@ import { findBestWindow } from '@/lib/analysis/windowSearch';
 import type { AnalysisInput, BestEffort, EffortStandard } from '@/types/analysis';
 import type { PieceTarget } from '@/types/plan';
 import type { Workout } from '@/types/workout';
-import { truncateToTenth } from '@/utils/math';
+import { truncateToInteger, truncateToTenth } from '@/utils/math';
 
 type Totals = Pick<Workout, 'distanceM' | 'durationS'>;
 
@@ -64,9 +64,7 @@ function findBestEffort(pieces: readonly Piece[], standard: EffortStandard): Bes
 
   function compareCandidate(exactValue: number | null, scope: BestEffort['scope']): void {
     if (exactValue === null) return;
-    const value = isDistance
-      ? truncateToTenth(exactValue)
-      : Math.floor(truncateToTenth(exactValue));
+    const value = isDistance ? truncateToTenth(exactValue) : truncateToInteger(exactValue);
     if (value <= 0) return;
     const effort = { key: standard.key, value, scope };
     if (bestEffort === null || getEffortSpeed(effort) > getEffortSpeed(bestEffort))

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { BandRow } from '@/components/insights/bands/BandRow';
 import { Missing2kNotice } from '@/components/insights/bands/Missing2kNotice';
-import { ColumnsContent } from '@/components/insights/ColumnsContent';
+import { LockedPreview } from '@/components/insights/LockedPreview';
 import { LockedValue } from '@/components/insights/LockedValue';
-import { ProLockedCard } from '@/components/paywall/ProLockedCard';
 import { ListSection } from '@/components/ui/list-section';
 import { PACE_BAND_DEFINITIONS } from '@/lib/analysis/paceBands';
 import { useBandBaseEffort } from '@/lib/hooks/useBandBaseEffort';
@@ -12,13 +11,9 @@ import { useBandBaseEffort } from '@/lib/hooks/useBandBaseEffort';
 export function BandsPreview(): ReactElement {
   const isMissing2k = useBandBaseEffort().data === null;
   return (
-    <ColumnsContent
-      leading={
-        <ProLockedCard
-          title="Train at the right pace"
-          message="Five bands from your best 2k. Tap one to make it your target."
-        />
-      }
+    <LockedPreview
+      title="Train at the right pace"
+      message="Five bands from your best 2k. Tap one to make it your target."
     >
       {isMissing2k && <Missing2kNotice />}
       <ListSection>
@@ -28,6 +23,6 @@ export function BandsPreview(): ReactElement {
           </BandRow>
         ))}
       </ListSection>
-    </ColumnsContent>
+    </LockedPreview>
   );
 }

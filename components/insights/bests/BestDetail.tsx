@@ -32,7 +32,7 @@ function openWorkout({ workout }: PersonalBest): void {
 }
 
 function CurrentBestCard({ best }: { best: PersonalBest }): ReactElement {
-  const figureSize = useWindowLayout().isNarrow ? 40 : 50;
+  const figureSize = useWindowLayout().isNarrow ? 40 : 46;
   const scope = formatEffortScope(best);
   return (
     <Card>
@@ -40,7 +40,7 @@ function CurrentBestCard({ best }: { best: PersonalBest }): ReactElement {
         <Text variant="caption">{formatWorkoutStart(best.workout, 'EEEE d MMMM yyyy')}</Text>
         {scope !== null && <Text variant="caption">{scope}</Text>}
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Stat
           className="grow"
           size={figureSize}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatEffortDate } from '@/components/insights/bests/formatEffort';
-import { ColumnsContent } from '@/components/insights/ColumnsContent';
+import { LockedPreview } from '@/components/insights/LockedPreview';
 import { LockedValue } from '@/components/insights/LockedValue';
-import { ProLockedCard } from '@/components/paywall/ProLockedCard';
 import { ListRow } from '@/components/ui/list-row';
 import { ListSection } from '@/components/ui/list-section';
 import { EFFORT_STANDARDS } from '@/lib/analysis/effortStandards';
@@ -14,17 +13,13 @@ import { formatCount } from '@/utils/format';
 export function BestsPreview(): ReactElement {
   const bests = usePersonalBests().data;
   return (
-    <ColumnsContent
-      leading={
-        <ProLockedCard
-          title={
-            bests?.length
-              ? `You have ${formatCount(bests.length, 'personal best')}`
-              : 'Keep every personal best'
-          }
-          message="From 500 m to the marathon, even inside a longer row."
-        />
+    <LockedPreview
+      title={
+        bests?.length
+          ? `You have ${formatCount(bests.length, 'personal best')}`
+          : 'Keep every personal best'
       }
+      message="From 500 m to the marathon, even inside a longer row."
     >
       <ListSection>
         {EFFORT_STANDARDS.map(({ key, label }) => {
@@ -38,6 +33,6 @@ export function BestsPreview(): ReactElement {
           );
         })}
       </ListSection>
-    </ColumnsContent>
+    </LockedPreview>
   );
 }

@@ -6,6 +6,7 @@ import { formatMetric, TREND_METRICS } from '@/components/insights/trends/trendM
 import { ListSection } from '@/components/ui/list-section';
 import { Text } from '@/components/ui/text';
 import type { TrendPage } from '@/lib/hooks/useTrendPage';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { formatLocalDate } from '@/utils/localTime';
 
@@ -19,6 +20,7 @@ interface TableRowProps {
 }
 
 function TableRow({ cells, description, textClassName }: TableRowProps): ReactElement {
+  const { isNarrow } = useWindowLayout();
   return (
     <View
       accessible
@@ -32,7 +34,11 @@ function TableRow({ cells, description, textClassName }: TableRowProps): ReactEl
           isTabular
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
-          className={mergeClasses('text-sm', index > 0 && 'text-right', textClassName)}
+          className={mergeClasses(
+            isNarrow ? 'text-xs' : 'text-sm',
+            index > 0 && 'text-right',
+            textClassName,
+          )}
           style={{ flex: COLUMN_WEIGHTS[index] }}
         >
           {cell}

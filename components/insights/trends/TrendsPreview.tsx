@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { INTEGER_AXIS } from '@/components/charts/axes';
 import { BarChart } from '@/components/charts/BarChart';
-import { ColumnsContent } from '@/components/insights/ColumnsContent';
+import { LockedPreview } from '@/components/insights/LockedPreview';
 import { LockedValue } from '@/components/insights/LockedValue';
 import { formatAxisLabel } from '@/components/insights/trends/periodLabels';
 import { TREND_METRICS } from '@/components/insights/trends/trendMetrics';
-import { ProLockedCard } from '@/components/paywall/ProLockedCard';
 import { Card, CardHeading } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { ListSection } from '@/components/ui/list-section';
@@ -19,13 +18,9 @@ const UNLABELED_AXIS = { ...INTEGER_AXIS, formatTick: () => '' };
 export function TrendsPreview(): ReactElement {
   const periods = useTrendPage('week', useToday(), 0).data?.periods ?? [];
   return (
-    <ColumnsContent
-      leading={
-        <ProLockedCard
-          title="Watch your training add up"
-          message="Metres, time, sessions and average split, by week or by month."
-        />
-      }
+    <LockedPreview
+      title="Watch your training add up"
+      message="Metres, time, sessions and average split, by week or by month."
     >
       {periods.some((period) => period.workoutCount > 0) && (
         <Card>
@@ -49,6 +44,6 @@ export function TrendsPreview(): ReactElement {
           </ListRow>
         ))}
       </ListSection>
-    </ColumnsContent>
+    </LockedPreview>
   );
 }

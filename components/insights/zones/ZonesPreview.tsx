@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ColumnsContent } from '@/components/insights/ColumnsContent';
+import { LockedPreview } from '@/components/insights/LockedPreview';
 import { LockedValue } from '@/components/insights/LockedValue';
 import { formatZoneRange, ZONE_COLORS } from '@/components/insights/ZoneBars';
-import { ProLockedCard } from '@/components/paywall/ProLockedCard';
 import { ListSection } from '@/components/ui/list-section';
 import { Text } from '@/components/ui/text';
 import { useZoneLowerBounds } from '@/lib/hooks/useZoneLowerBounds';
@@ -16,13 +15,9 @@ export function ZonesPreview(): ReactElement {
   const { colors } = useTheme();
   const lowerBounds = useZoneLowerBounds();
   return (
-    <ColumnsContent
-      leading={
-        <ProLockedCard
-          title="See how hard you worked"
-          message="Your time in five heart-rate zones, row by row and over four weeks."
-        />
-      }
+    <LockedPreview
+      title="See how hard you worked"
+      message="Your time in five heart-rate zones, row by row and over four weeks."
     >
       <ListSection>
         {ZONE_NAMES.map((name, zoneIndex) => (
@@ -41,6 +36,6 @@ export function ZonesPreview(): ReactElement {
           </View>
         ))}
       </ListSection>
-    </ColumnsContent>
+    </LockedPreview>
   );
 }

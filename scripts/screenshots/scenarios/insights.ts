@@ -74,7 +74,7 @@ export const scenarios: Scenario[] = [
     createScenario(tab, 'locked', {
       isFree: true,
       setUp: saveHistory,
-      viewports: ['phone', 'landscape'],
+      viewports: ['phone', 'landscape', 'tablet'],
     }),
   ]),
   createScenario('Bests', 'time', {
