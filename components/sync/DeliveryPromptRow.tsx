@@ -26,8 +26,8 @@ export function DeliveryPromptRow({
 
   return (
     <View>
-      <View className="-my-1.5 flex-row items-center justify-between gap-2">
-        <View className="shrink">
+      <View className="-my-1.5 flex-row flex-wrap items-center justify-between gap-x-1">
+        <View className="max-w-full py-1.5">
           <DeliveryBadge delivery={delivery} />
         </View>
         <Button
@@ -39,7 +39,7 @@ export function DeliveryPromptRow({
           onPress={() =>
             delivery.status === 'needsReconnect' ? connect() : sendWorkout(workoutId)
           }
-          className="-mr-3"
+          className="px-0"
         />
       </View>
       {prompt.explanation !== null && (

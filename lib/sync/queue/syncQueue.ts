@@ -7,7 +7,12 @@ import { createScheduledTask } from '@/lib/sync/queue/scheduledTask';
 import type { Database } from '@/types/database';
 import type { NetworkMonitor } from '@/types/network';
 import type { AppLifecycle } from '@/types/services';
-import { DESTINATION_IDS, type SyncDestinations, type SyncEvent } from '@/types/sync';
+import {
+  DESTINATION_IDS,
+  type DestinationId,
+  type SyncDestinations,
+  type SyncEvent,
+} from '@/types/sync';
 
 export interface SyncDependencies {
   database: Database;
