@@ -17,6 +17,7 @@ export type Field = [byteCount: number, value: number];
 export function createPacket(characteristicId: string, fields: Field[]): SimulatedPacket {
   const bytes: number[] = [];
   for (const [byteCount, value] of fields) {
+    // Fields are scaled by up to 100, and their floating-point error with them.
     const integer = Math.max(0, Math.floor(value + 100 * EPSILON));
     for (let index = 0; index < byteCount; index += 1) bytes.push((integer >>> (8 * index)) & 0xff);
   }

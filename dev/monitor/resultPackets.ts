@@ -9,12 +9,8 @@ import {
   type SimulatedPacket,
 } from '@/dev/monitor/packet';
 import { DRAG_FACTOR, getMachineTypeFields } from '@/dev/monitor/statusPackets';
-import {
-  type CompletedSplit,
-  EPSILON,
-  type Totals,
-  type WorkoutCounters,
-} from '@/dev/monitor/workoutCounters';
+import type { CompletedSplit, Totals, WorkoutCounters } from '@/dev/monitor/workoutCounters';
+import { truncateToInteger } from '@/utils/math';
 
 export function encodeSplit(
   { displayed, completedSplits }: WorkoutCounters,
@@ -88,7 +84,7 @@ export function encodeSummary(
       ...dateFields,
       // The time is rounded to a tenth, and the distance truncated to a metre.
       [3, Math.round(work.durationS * 10) * 10],
-      [3, Math.floor(work.distanceM + EPSILON) * 10],
+      [3, truncateToInteger(work.distanceM) * 10],
       [1, wasTerminated ? averages.rate * 2 : averages.rate],
       // The four heart rates read 0 even with a strap.
       [4, 0],
@@ -104,7 +100,7 @@ export function encodeSummary(
       [1, completedSplits.length],
       [2, work.calories],
       [2, averages.watts],
-      [3, sum(completedSplits, ({ rest }) => Math.floor(rest.distanceM + EPSILON))],
+      [3, sum(completedSplits, ({ rest }) => truncateToInteger(rest.distanceM))],
       // The rest time reads 0 even after rests.
       [2, 0],
       [2, averages.caloriesPerHour],

@@ -2,6 +2,7 @@ import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { Scenario } from '@/scripts/screenshots/scenario';
 import {
   INTERVAL_PLAN,
+  JUST_ROW,
   PLAN_2K,
   rowForSeconds,
   sendWorkout,
@@ -9,8 +10,6 @@ import {
 } from '@/scripts/screenshots/steps/rowing';
 import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
 import type { WorkoutPlan } from '@/types/plan';
-
-const JUST_ROW: WorkoutPlan = { type: 'justRow', targetPace: null };
 
 async function rowWorkout(
   app: AppDriver,

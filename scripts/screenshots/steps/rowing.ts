@@ -3,6 +3,8 @@ import type { SimulatorControls } from '@/dev/monitor/controls';
 import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { Opponent, WorkoutPlan } from '@/types/plan';
 
+export const JUST_ROW: WorkoutPlan = { type: 'justRow', targetPace: null };
+
 export const PLAN_2K: WorkoutPlan = { type: 'distance', targetValue: 2000, targetPace: 120 };
 
 export const INTERVAL_PLAN: WorkoutPlan = {
