@@ -114,7 +114,7 @@ export interface Recorder {
   setTargetPace(targetPace: number | null): void;
   /** The strokes of the live workout. The array is not a copy, and grows in place. */
   getStrokes(): readonly Stroke[];
-  /** True from the end of a workout until its late summary has had time to be written. */
+  /** True from the end of a workout for as long as the recorder may still change it. */
   isAwaitingAmendment(workoutId: string): boolean;
   subscribe(listener: (event: RecorderEvent) => void): Unsubscribe;
   dispose(): void;

@@ -89,12 +89,41 @@ test('adds the metres between Stop and the end on the monitor', async () => {
 });
 
 test('awaits an amendment for 5 s after the end', async () => {
-  const { recorder, events } = await rowAndTerminate();
+  const { recorder, events, sendSample } = await rowAndTerminate();
 
-  await advanceSeconds(4);
+  for (let count = 0; count < 9; count += 1) await sendSample();
   expect(recorder.isAwaitingAmendment(events[0].workoutId)).toBe(true);
-  await advanceSeconds(0.5);
+  await sendSample();
   expect(recorder.isAwaitingAmendment(events[0].workoutId)).toBe(false);
+});
+
+test('ignores a summary after the window, when the workout may have been sent', async () => {
+  const fixture = await rowAndTerminate();
+  for (let count = 0; count < 10; count += 1) await fixture.sendSample();
+
+  await fixture.sendPacket('summary', SUMMARY);
+
+  expect(await fixture.listWorkouts()).toMatchObject([{ distanceM: 120.6 }]);
+});
+
+test('applies a summary that a suspension delayed by five minutes', async () => {
+  const fixture = await rowAndTerminate();
+  jest.setSystemTime(Date.now() + 300_000);
+
+  await fixture.sendSample();
+  await fixture.sendPacket('summary', SUMMARY);
+
+  expect(await fixture.listWorkouts()).toMatchObject([SUMMARY]);
+});
+
+test('awaits no amendment after a Stop without a link', async () => {
+  const fixture = await createSimulatedRecorder();
+  await fixture.rowPlan(createDistancePlan(500), 10);
+  fixture.setControls({ isInRange: false });
+
+  await fixture.recorder.stopWorkout();
+
+  expect(fixture.recorder.isAwaitingAmendment(fixture.events[0].workoutId)).toBe(false);
 });
 
 test('writes nothing while the monitor repeats its end state and summary', async () => {

@@ -5,19 +5,23 @@ import { type EventPacket, isStrokeData, type StatusSample } from '@/lib/recordi
 import { AMENDMENT_WINDOW_MS } from '@/lib/recording/timeouts';
 import { WorkoutState } from '@/types/monitorEnums';
 
+/** The monitor's slowest sample rate. */
+const MAX_SAMPLE_INTERVAL_MS = 1000;
+
 /**
  * Applies the monitor's final counters, last split and summary to a workout that is already saved.
- * Results are accepted until the next piece starts, since a suspended app receives them late.
+ * Its window elapses only while samples arrive, since a suspended app receives the summary late.
  */
 export class Amendment {
   /** True from Stop until the monitor has ended the piece. */
   isAwaitingEnd: boolean;
   private hasLeftPiece: boolean;
+  private remainingMs = AMENDMENT_WINDOW_MS;
 
   constructor(
     private readonly writer: RecordingWriter,
     private readonly cause: EndCause,
-    private windowStartTimeMs: number,
+    private lastTimeMs: number,
   ) {
     const { hasEnded, sample } = writer.recording;
     this.isAwaitingEnd = cause === 'stop';
@@ -25,16 +29,17 @@ export class Amendment {
     this.hasLeftPiece = !this.isAwaitingEnd && !showsEnd;
   }
 
-  isExpected(workoutId: string, timeMs: number): boolean {
-    return this.writer.recording.id === workoutId && this.isInWindow(timeMs);
+  get workoutId(): string {
+    return this.writer.recording.id;
   }
 
   /** Returns false once the workout can no longer be amended. */
   addSample(sample: StatusSample): boolean {
     const { recording } = this.writer;
     const { workoutState } = sample.status;
-    if (sample.monitorId !== recording.piece.monitorId) return false;
-    if (this.isAwaitingEnd && !this.isInWindow(sample.receivedTimeMs)) return false;
+    this.remainingMs -= Math.min(sample.receivedTimeMs - this.lastTimeMs, MAX_SAMPLE_INTERVAL_MS);
+    this.lastTimeMs = sample.receivedTimeMs;
+    if (this.remainingMs <= 0 || sample.monitorId !== recording.piece.monitorId) return false;
     if (isActiveState(workoutState)) return this.isAwaitingEnd && recording.addSample(sample);
     if (this.hasLeftPiece) return true;
 
@@ -42,7 +47,7 @@ export class Amendment {
     const wasAwaitingEnd = this.isAwaitingEnd;
     this.hasLeftPiece = !recording.addSample(sample) || workoutState === WorkoutState.Waiting;
     this.isAwaitingEnd = false;
-    if (wasAwaitingEnd) this.windowStartTimeMs = sample.receivedTimeMs;
+    if (wasAwaitingEnd) this.remainingMs = AMENDMENT_WINDOW_MS;
     if (wasAwaitingEnd || recording.piece !== previousPiece) this.writer.amend(this.cause);
     return true;
   }
@@ -51,9 +56,5 @@ export class Amendment {
     if (this.hasLeftPiece && isStrokeData(packet)) return;
     this.writer.recording.addPacket(packet);
     if (!this.isAwaitingEnd) this.writer.amend(this.cause);
-  }
-
-  private isInWindow(timeMs: number): boolean {
-    return timeMs - this.windowStartTimeMs < AMENDMENT_WINDOW_MS;
   }
 }

@@ -27,6 +27,7 @@ interface RecordingControllerOptions {
 export class RecordingController {
   private writer: RecordingWriter | null = null;
   private amendment: Amendment | null = null;
+  private isConnected = false;
   private readonly startDetector: StartDetector;
 
   constructor(private readonly options: RecordingControllerOptions) {
@@ -42,6 +43,7 @@ export class RecordingController {
   }
 
   addSample(sample: StatusSample): void {
+    this.isConnected = true;
     if (this.writer !== null) this.continueRecording(this.writer.recording, sample);
     else if (this.amendment?.addSample(sample) === false) this.amendment = null;
 
@@ -63,6 +65,7 @@ export class RecordingController {
   }
 
   handleDisconnect(): void {
+    this.isConnected = false;
     this.amendment = null;
     // Without packets, the system may suspend the app before the next flush is due.
     this.writer?.flush(this.options.clock.getTimeMs());
@@ -79,13 +82,13 @@ export class RecordingController {
     this.writer = null;
     const checkpoint = writer.save(cause, isPieceOver);
     if (checkpoint !== null) this.startDetector.addCheckpoint(checkpoint);
-    if (cause === 'monitor' || cause === 'stop')
+    if (this.isConnected && (cause === 'monitor' || cause === 'stop'))
       this.amendment = new Amendment(writer, cause, this.options.clock.getTimeMs());
     this.options.onEnd(writer.recording, writer.isKept);
   }
 
   isAwaitingAmendment(workoutId: string): boolean {
-    return this.amendment?.isExpected(workoutId, this.options.clock.getTimeMs()) ?? false;
+    return this.amendment?.workoutId === workoutId;
   }
 
   private continueRecording(recording: Recording, sample: StatusSample): void {

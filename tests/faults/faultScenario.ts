@@ -13,7 +13,8 @@ const RELAUNCH_PROBABILITY_PER_STEP = 0.3;
 
 /** One phone with its stand-ins, stepped through time while faults start and end at random. */
 export class FaultScenario {
-  /** Unaffected by changes of the wall clock. */
+  startedAt = Date.now();
+  /** Since `startedAt`, and unaffected by changes of the wall clock. */
   timeMs = 0;
   packetFaultProbability = 0;
   /** Entries such as "12.5 s fullDisk", for the failure message. */

@@ -1,7 +1,7 @@
 import { sampleItem, sampleRange } from '@/dev/random';
 import { DESTINATION_IDS } from '@/types/sync';
 
-const CLOCK_JUMPS_MS = [-86_400_000, -3_600_000, -20_000, 20_000, 3_600_000, 86_400_000];
+const CLOCK_OFFSETS_MS = [-86_400_000, -3_600_000, -20_000, 20_000, 3_600_000, 86_400_000];
 
 /**
  * Each fault has `start(scenario)`. One that lasts also has the range of its duration, and
@@ -32,8 +32,8 @@ export const FAULTS = {
   },
 
   clockChange: {
-    start: ({ clock, random }) =>
-      clock.setSystemTime(Date.now() + sampleItem(random, CLOCK_JUMPS_MS)),
+    start: ({ clock, random, startedAt, timeMs }) =>
+      clock.setSystemTime(startedAt + timeMs + sampleItem(random, CLOCK_OFFSETS_MS)),
   },
 
   ignoredStop: {
