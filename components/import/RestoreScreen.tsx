@@ -18,7 +18,7 @@ const DRIVE_RESTORE: Transfer = {
   introTitle: 'Get your rows back',
   introMessage: 'Every backed-up row comes back, stroke for stroke. No row is added twice.',
   emptyMessage:
-    'No backup was found. Check that this device uses the same account as your other one.',
+    'Check that backup is on in Pacelane on your other device, and that both use the same account.',
 };
 
 const ICLOUD_RESTORE: Transfer = {

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 
 import type { Transfer, TransferProgress } from '@/components/import/transfer';
 import { Card } from '@/components/ui/card';
-import { Divider } from '@/components/ui/divider';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Stat } from '@/components/ui/stat';
@@ -36,11 +35,7 @@ function describeFailure(errorKind: TransferProgress['errorKind'], sourceName: s
   return `Your ${sourceName} couldn’t be reached. The rows added so far are saved.`;
 }
 
-function describeResult(
-  { emptyMessage }: Transfer,
-  { processedCount, addedCount }: TransferProgress,
-): string {
-  if (processedCount === 0) return emptyMessage;
+function describeResult(addedCount: number): string {
   return addedCount === 0
     ? 'There were no new rows to add.'
     : `${formatCount(addedCount, 'row')} added to your History.`;
@@ -58,7 +53,7 @@ function describeStatus(
         icon: CircleCheck,
         color: 'success',
         title: `${action} finished`,
-        message: describeResult(transfer, progress),
+        message: describeResult(progress.addedCount),
       };
     case 'failed':
       return {
@@ -96,7 +91,7 @@ export function TransferProgressCard({
     'Already here': existingCount,
     Skipped: processedCount - addedCount - existingCount,
   };
-  const hasProgress = status === 'running' || (status !== 'completed' && totalCount !== null);
+  const hasCounts = status === 'running' || totalCount !== null;
   return (
     <Card className="gap-4">
       <View accessible aria-live="polite" className="flex-row items-center gap-3">
@@ -106,7 +101,7 @@ export function TransferProgressCard({
           <Text variant="caption">{message}</Text>
         </View>
       </View>
-      {hasProgress && (
+      {hasCounts && status !== 'completed' && (
         <View className="gap-2">
           <ProgressBar
             label={`${transfer.action} progress`}
@@ -119,18 +114,19 @@ export function TransferProgressCard({
           </Text>
         </View>
       )}
-      <Divider />
-      <View className="flex-row">
-        {Object.entries(counts).map(([label, count]) => (
-          <Stat
-            key={label}
-            label={label}
-            value={formatInteger(count)}
-            size={34}
-            className="flex-1 items-center"
-          />
-        ))}
-      </View>
+      {hasCounts && (
+        <View className="flex-row border-t border-border pt-4">
+          {Object.entries(counts).map(([label, count]) => (
+            <Stat
+              key={label}
+              label={label}
+              value={formatInteger(count)}
+              size={34}
+              className="flex-1 items-center"
+            />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

@@ -7,6 +7,8 @@ import { TransferProgressCard } from '@/components/import/TransferProgressCard';
 import { EarlierWorkoutsDialog } from '@/components/settings/connections/EarlierWorkoutsDialog';
 import { useConnectionFlow } from '@/components/settings/connections/useConnectionFlow';
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { LoadError } from '@/components/ui/load-error';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -44,6 +46,13 @@ function TransferContent({
         <TransferIntro transfer={transfer} status={status} flow={flow} runner={runner} />
         <EarlierWorkoutsDialog status={status} flow={flow} />
       </>
+    );
+  }
+  if (progress.status === 'completed' && progress.processedCount === 0) {
+    return (
+      <EmptyState icon={transfer.icon} title="No rows found" message={transfer.emptyMessage}>
+        <Button label="Look again" onPress={() => runner.start()} />
+      </EmptyState>
     );
   }
   return (

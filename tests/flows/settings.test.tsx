@@ -452,6 +452,6 @@ describe('Restore', () => {
   test('says so when the account has no backup', async () => {
     await restoreFiles([]);
 
-    expect(screen.getByText(/^No backup was found/)).toBeOnTheScreen();
+    expect(screen.getByText('No rows found')).toBeOnTheScreen();
   });
 });

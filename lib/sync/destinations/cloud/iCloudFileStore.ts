@@ -1,5 +1,6 @@
 import { SyncError } from '@/lib/sync/syncError';
 import type { CloudFileStore, ICloudContainer } from '@/types/cloud';
+import { delay } from '@/utils/delay';
 import { getErrorCode } from '@/utils/errorCode';
 import { withTimeout } from '@/utils/withTimeout';
 
@@ -25,7 +26,7 @@ async function downloadFile(container: ICloudContainer, fileName: string): Promi
     }
     // The request can fail just after installation, so each poll repeats it.
     await container.startDownload(fileName).catch(() => undefined);
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await delay(POLL_INTERVAL_MS);
   }
 }
 
