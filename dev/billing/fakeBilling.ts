@@ -13,6 +13,7 @@ import {
 import { createPersistedStore } from '@/lib/settings/persistedStore';
 import type { Billing } from '@/types/billing';
 import type { DeviceInfo } from '@/types/services';
+import { delay } from '@/utils/delay';
 
 export const SUBSCRIPTION_STATUSES = ['none', 'trial', 'active', 'lapsed', 'suspended'] as const;
 export const STORE_RESPONSES = ['normal', 'slow', 'error'] as const;
@@ -53,8 +54,7 @@ export function createFakeBilling(
   async function requestState(): Promise<FakeBillingState> {
     const state = store.getState();
     if (state.response === 'error') throw new Error('Store unavailable: response = error');
-    if (state.response === 'slow')
-      await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+    if (state.response === 'slow') await delay(SLOW_RESPONSE_MS);
     return state;
   }
 

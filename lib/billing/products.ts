@@ -7,7 +7,7 @@ export const PRODUCT_IDS: Record<BillingPeriod, string> = {
 };
 
 /** In the order that the paywall lists them. */
-export const BILLING_PERIODS: readonly BillingPeriod[] = ['year', 'month'];
+export const BILLING_PERIODS = ['year', 'month'] as const;
 
 export const NO_ENTITLEMENT: Entitlement = {
   active: false,
