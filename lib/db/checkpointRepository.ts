@@ -1,4 +1,4 @@
-import type { Checkpoint } from '@/lib/recording/checkpoint';
+import type { Checkpoint } from '@/lib/recording/storage/checkpoint';
 import type { SqlConnection, SqlReader } from '@/types/database';
 
 /** A null `checkpoint` deletes the monitor's. */

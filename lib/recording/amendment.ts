@@ -1,7 +1,11 @@
 import { isActiveState } from '@/lib/monitor/workoutState';
-import type { EndCause } from '@/lib/recording/endReason';
-import type { RecordingWriter } from '@/lib/recording/recordingWriter';
-import { type EventPacket, isStrokeData, type StatusSample } from '@/lib/recording/statusSample';
+import type { EndCause } from '@/lib/recording/results/endReason';
+import {
+  type EventPacket,
+  isStrokeData,
+  type StatusSample,
+} from '@/lib/recording/samples/statusSample';
+import type { RecordingWriter } from '@/lib/recording/storage/recordingWriter';
 import { AMENDMENT_WINDOW_MS } from '@/lib/recording/timeouts';
 import { WorkoutState } from '@/types/monitorEnums';
 

@@ -1,11 +1,10 @@
 import { START_POSITION } from '@/lib/analysis/timeline';
 import { isActiveState } from '@/lib/monitor/workoutState';
-import type { Checkpoint } from '@/lib/recording/checkpoint';
-import { locateSample } from '@/lib/recording/locateSample';
-import { advancePiece, applySplitPacket, type Piece } from '@/lib/recording/piece';
-import { getRemainder, getTotals, type Remainder } from '@/lib/recording/remainder';
-import { ReportedResults } from '@/lib/recording/reportedResults';
-import { SampleStatistics } from '@/lib/recording/sampleStatistics';
+import { locateSample } from '@/lib/recording/piece/locateSample';
+import { advancePiece, applySplitPacket, type Piece } from '@/lib/recording/piece/piece';
+import { getRemainder, getTotals, type Remainder } from '@/lib/recording/piece/remainder';
+import { ReportedResults } from '@/lib/recording/results/reportedResults';
+import { SampleStatistics } from '@/lib/recording/results/sampleStatistics';
 import {
   type Counters,
   type EventPacket,
@@ -14,21 +13,22 @@ import {
   MAX_SAMPLE_STEP,
   type StatusSample,
   type StrokeDataPacket,
-} from '@/lib/recording/statusSample';
-import { StrokeBuffer } from '@/lib/recording/strokeBuffer';
-import { StrokeLog, type StrokeReadings } from '@/lib/recording/strokeLog';
-import { StrokeSequence } from '@/lib/recording/strokeSequence';
+} from '@/lib/recording/samples/statusSample';
+import type { Checkpoint } from '@/lib/recording/storage/checkpoint';
+import { StrokeBuffer } from '@/lib/recording/strokes/strokeBuffer';
+import { StrokeLog, type StrokeReadings } from '@/lib/recording/strokes/strokeLog';
+import { StrokeSequence } from '@/lib/recording/strokes/strokeSequence';
 import { WorkoutClock } from '@/lib/recording/workoutClock';
 import { getPlannedIntervals, type WorkoutGoal } from '@/lib/recording/workoutGoal';
 import type { HeartRateReading } from '@/types/live';
 import type { PaceStatusPacket } from '@/types/monitorPackets';
 import type { Workout } from '@/types/workout';
 
-export type WorkoutIdentity = Pick<Workout, 'id' | 'timeZone' | 'utcOffsetMinutes' | 'createdAt'>;
+export type RecordingIdentity = Pick<Workout, 'id' | 'timeZone' | 'utcOffsetMinutes' | 'createdAt'>;
 
-export interface RecordingOptions {
+interface RecordingOptions {
   /** `createdAt` is the wall-clock time of `firstSample`. */
-  identity: WorkoutIdentity;
+  identity: RecordingIdentity;
   goal: WorkoutGoal;
   firstSample: StatusSample;
   /** The piece as of `firstSample`. */

@@ -1,15 +1,19 @@
 import { isActiveState } from '@/lib/monitor/workoutState';
 import { Amendment } from '@/lib/recording/amendment';
-import type { Checkpoint } from '@/lib/recording/checkpoint';
-import type { EndCause } from '@/lib/recording/endReason';
 import type { MonotonicClock } from '@/lib/recording/monotonicClock';
-import { Recording, type WorkoutIdentity } from '@/lib/recording/recording';
-import { RecordingWriter } from '@/lib/recording/recordingWriter';
+import { Recording, type RecordingIdentity } from '@/lib/recording/recording';
+import type { EndCause } from '@/lib/recording/results/endReason';
+import {
+  type EventPacket,
+  isStrokeData,
+  type StatusSample,
+} from '@/lib/recording/samples/statusSample';
 import { StartDetector } from '@/lib/recording/startDetector';
-import { type EventPacket, isStrokeData, type StatusSample } from '@/lib/recording/statusSample';
+import type { Checkpoint } from '@/lib/recording/storage/checkpoint';
+import { RecordingWriter } from '@/lib/recording/storage/recordingWriter';
+import type { WriteQueue } from '@/lib/recording/storage/writeQueue';
 import { ABANDON_TIMEOUT_MS } from '@/lib/recording/timeouts';
 import type { WorkoutGoal } from '@/lib/recording/workoutGoal';
-import type { WriteQueue } from '@/lib/recording/writeQueue';
 import type { HeartRateReading } from '@/types/live';
 
 interface RecordingControllerOptions {
@@ -17,7 +21,7 @@ interface RecordingControllerOptions {
   queue: WriteQueue;
   checkpoints: readonly Checkpoint[];
   getGoal(sample: StatusSample): WorkoutGoal;
-  createIdentity(sample: StatusSample): WorkoutIdentity;
+  createIdentity(sample: StatusSample): RecordingIdentity;
   getHeartRate(): HeartRateReading | null;
   onStart(recording: Recording): void;
   onEnd(recording: Recording, isKept: boolean): void;

@@ -1,10 +1,10 @@
 import { isActiveState } from '@/lib/monitor/workoutState';
-import type { Checkpoint } from '@/lib/recording/checkpoint';
-import { locateFirstSample, locateSample } from '@/lib/recording/locateSample';
-import { advancePiece, createPiece, type Piece } from '@/lib/recording/piece';
-import { getRemainder, getTotals } from '@/lib/recording/remainder';
-import type { StatusSample, StrokeDataPacket } from '@/lib/recording/statusSample';
-import { StrokeBuffer } from '@/lib/recording/strokeBuffer';
+import { locateFirstSample, locateSample } from '@/lib/recording/piece/locateSample';
+import { advancePiece, createPiece, type Piece } from '@/lib/recording/piece/piece';
+import { getRemainder, getTotals } from '@/lib/recording/piece/remainder';
+import type { StatusSample, StrokeDataPacket } from '@/lib/recording/samples/statusSample';
+import type { Checkpoint } from '@/lib/recording/storage/checkpoint';
+import { StrokeBuffer } from '@/lib/recording/strokes/strokeBuffer';
 import { getPlannedIntervals, type WorkoutGoal } from '@/lib/recording/workoutGoal';
 import { StrokeState } from '@/types/monitorEnums';
 import type { StrokePacket } from '@/types/monitorPackets';
@@ -14,7 +14,7 @@ const MAX_STROKE_LEAD_S = 2;
 /** A flywheel runs down within this distance, so anything further took strokes. */
 const MAX_COASTING_DISTANCE_M = 50;
 
-export interface RecordingStart {
+interface RecordingStart {
   piece: Piece;
   goal: WorkoutGoal;
   checkpoint: Checkpoint | null;

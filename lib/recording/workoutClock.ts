@@ -1,10 +1,10 @@
-import type { Totals } from '@/lib/recording/pieceInterval';
-import { MAX_SAMPLE_STEP } from '@/lib/recording/statusSample';
+import type { Totals } from '@/lib/recording/piece/pieceInterval';
+import { MAX_SAMPLE_STEP } from '@/lib/recording/samples/statusSample';
 
 /** One step counts for at most this, so that a wall-clock jump alone cannot abandon a workout. */
 const MAX_WALL_STEP_MS = 5 * 60_000;
 
-export interface ClockStep {
+interface ClockStep {
   /** True when the monitor's clock advanced by more than one sample. */
   isGap: boolean;
   /** True when the monitor's clock stood still, now or during the gap. */

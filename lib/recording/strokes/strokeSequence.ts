@@ -1,4 +1,4 @@
-import type { StrokeCounters } from '@/lib/recording/strokePosition';
+import type { StrokeCounters } from '@/lib/recording/strokes/strokePosition';
 import type { Stroke } from '@/types/workout';
 
 type Continuity = Pick<Stroke, 'segmentIndex' | 'isAfterGap'>;

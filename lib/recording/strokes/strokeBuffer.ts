@@ -2,7 +2,7 @@ import {
   type Counters,
   MAX_SAMPLE_STEP,
   type StrokeDataPacket,
-} from '@/lib/recording/statusSample';
+} from '@/lib/recording/samples/statusSample';
 import type { StrokePacket } from '@/types/monitorPackets';
 
 const MAX_STROKE_PACKET_COUNT = 100;

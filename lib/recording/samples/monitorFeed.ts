@@ -1,6 +1,9 @@
 import type { MonotonicClock } from '@/lib/recording/monotonicClock';
-import { createSampleAssembler, type SampleAssembler } from '@/lib/recording/sampleAssembler';
-import type { EventPacket, StatusSample } from '@/lib/recording/statusSample';
+import {
+  createSampleAssembler,
+  type SampleAssembler,
+} from '@/lib/recording/samples/sampleAssembler';
+import type { EventPacket, StatusSample } from '@/lib/recording/samples/statusSample';
 import { RECONNECT_TIMEOUT_MS } from '@/lib/recording/timeouts';
 import type { MonitorEvent } from '@/types/monitor';
 
@@ -13,7 +16,7 @@ interface MonitorFeedOptions {
 }
 
 /** The monitor's samples and packets across connections, with the limit on reconnecting. */
-export interface MonitorFeed {
+interface MonitorFeed {
   addEvent(event: MonitorEvent): void;
   checkReconnectTimeout(): void;
   getReconnectDeadlineAt(): number | null;

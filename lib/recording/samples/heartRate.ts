@@ -1,10 +1,10 @@
-import type { StatusSample } from '@/lib/recording/statusSample';
+import type { StatusSample } from '@/lib/recording/samples/statusSample';
 import type { HeartRateReading } from '@/types/live';
 
 const MAX_READING_AGE_MS = 15_000;
 const NO_VALUE_BPM = 255;
 
-export interface HeartRateSelector {
+interface HeartRateSelector {
   addSample(sample: StatusSample): void;
   /** The watch's reading or, without one, that of a strap paired to the monitor. */
   getReading(): HeartRateReading | null;

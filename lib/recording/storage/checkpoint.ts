@@ -1,5 +1,5 @@
-import type { Piece } from '@/lib/recording/piece';
-import type { StrokeCounters } from '@/lib/recording/strokePosition';
+import type { Piece } from '@/lib/recording/piece/piece';
+import type { StrokeCounters } from '@/lib/recording/strokes/strokePosition';
 import type { WorkoutGoal } from '@/lib/recording/workoutGoal';
 
 /**

@@ -1,6 +1,6 @@
-import { getTargetFraction } from '@/lib/recording/pieceInterval';
-import type { Remainder } from '@/lib/recording/remainder';
-import type { Counters } from '@/lib/recording/statusSample';
+import { getTargetFraction } from '@/lib/recording/piece/pieceInterval';
+import type { Remainder } from '@/lib/recording/piece/remainder';
+import type { Counters } from '@/lib/recording/samples/statusSample';
 import type { StrokePacket } from '@/types/monitorPackets';
 import type { Stroke } from '@/types/workout';
 import { clamp, roundToDecimals } from '@/utils/math';

@@ -1,8 +1,12 @@
 import { isActiveState } from '@/lib/monitor/workoutState';
-import { getCountedIndex, isWorkState } from '@/lib/recording/intervalState';
-import type { Piece } from '@/lib/recording/piece';
-import { MAX_SPEED_M_PER_S } from '@/lib/recording/pieceInterval';
-import { getWorkoutType, MAX_SAMPLE_STEP, type StatusSample } from '@/lib/recording/statusSample';
+import { getCountedIndex, isWorkState } from '@/lib/recording/piece/intervalState';
+import type { Piece } from '@/lib/recording/piece/piece';
+import { MAX_SPEED_M_PER_S } from '@/lib/recording/piece/pieceInterval';
+import {
+  getWorkoutType,
+  MAX_SAMPLE_STEP,
+  type StatusSample,
+} from '@/lib/recording/samples/statusSample';
 import { WorkoutState } from '@/types/monitorEnums';
 
 /** A smaller fall, in metres or seconds, is the monitor correcting a counter and not a reset. */

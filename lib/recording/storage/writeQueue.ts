@@ -1,5 +1,5 @@
 import type { MonotonicClock } from '@/lib/recording/monotonicClock';
-import { mergeWrites, type PendingWrite } from '@/lib/recording/pendingWrite';
+import { mergeWrites, type PendingWrite } from '@/lib/recording/storage/pendingWrite';
 import { FLUSH_DELAY_MS } from '@/lib/recording/timeouts';
 
 interface WriteQueueOptions {

@@ -1,5 +1,9 @@
 import type { MonotonicClock } from '@/lib/recording/monotonicClock';
-import { type EventPacket, getWorkoutType, type StatusSample } from '@/lib/recording/statusSample';
+import {
+  type EventPacket,
+  getWorkoutType,
+  type StatusSample,
+} from '@/lib/recording/samples/statusSample';
 import { WorkoutState } from '@/types/monitorEnums';
 import type {
   IntervalStatusPacket,

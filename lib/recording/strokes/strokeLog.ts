@@ -1,13 +1,13 @@
 import { convertPaceToWatts } from '@/lib/analysis/pace';
-import type { Remainder } from '@/lib/recording/remainder';
-import { MAX_SAMPLE_STEP, type StrokeDataPacket } from '@/lib/recording/statusSample';
+import type { Remainder } from '@/lib/recording/piece/remainder';
+import { MAX_SAMPLE_STEP, type StrokeDataPacket } from '@/lib/recording/samples/statusSample';
 import {
   getStrokePosition,
   POSITION_FIELDS,
   readStrokeCounters,
   type StrokeCounters,
-} from '@/lib/recording/strokePosition';
-import type { StrokeSequence } from '@/lib/recording/strokeSequence';
+} from '@/lib/recording/strokes/strokePosition';
+import type { StrokeSequence } from '@/lib/recording/strokes/strokeSequence';
 import type { StrokePacket, StrokePowerPacket } from '@/types/monitorPackets';
 import type { Stroke } from '@/types/workout';
 

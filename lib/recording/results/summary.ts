@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
-import type { Piece } from '@/lib/recording/piece';
-import { type PieceInterval, type Totals, ZERO_TOTALS } from '@/lib/recording/pieceInterval';
+import type { Piece } from '@/lib/recording/piece/piece';
+import { type PieceInterval, type Totals, ZERO_TOTALS } from '@/lib/recording/piece/pieceInterval';
 import type { SummaryDetailsPacket, SummaryPacket } from '@/types/monitorPackets';
 import { roundToDecimals } from '@/utils/math';
 
@@ -9,7 +9,7 @@ export interface Summary extends SummaryPacket {
   details: SummaryDetailsPacket | null;
 }
 
-export interface SummarizedPiece {
+interface SummarizedPiece {
   piece: Piece;
   /** The summary minus the sum of the intervals, each of which the monitor rounds. */
   correction: Totals;

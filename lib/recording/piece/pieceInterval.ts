@@ -1,4 +1,8 @@
-import { type Counters, MAX_SAMPLE_STEP, type StatusSample } from '@/lib/recording/statusSample';
+import {
+  type Counters,
+  MAX_SAMPLE_STEP,
+  type StatusSample,
+} from '@/lib/recording/samples/statusSample';
 import type { IntervalStatusPacket, SplitPacket } from '@/types/monitorPackets';
 import type { PieceTarget } from '@/types/plan';
 import { roundToDecimals, truncateToTenth } from '@/utils/math';

@@ -1,5 +1,5 @@
-import { getTargetFraction } from '@/lib/recording/pieceInterval';
-import type { StatusSample } from '@/lib/recording/statusSample';
+import { getTargetFraction } from '@/lib/recording/piece/pieceInterval';
+import type { StatusSample } from '@/lib/recording/samples/statusSample';
 import { WorkoutState } from '@/types/monitorEnums';
 import type { IntervalStatusPacket, StatusPacket } from '@/types/monitorPackets';
 

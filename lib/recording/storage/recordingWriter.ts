@@ -1,14 +1,18 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Checkpoint } from '@/lib/recording/checkpoint';
-import type { EndCause } from '@/lib/recording/endReason';
-import type { WorkoutWrite } from '@/lib/recording/pendingWrite';
-import { buildSplits } from '@/lib/recording/recordedSplits';
+import { getTotals } from '@/lib/recording/piece/remainder';
 import type { Recording } from '@/lib/recording/recording';
-import { getTotals } from '@/lib/recording/remainder';
+import type { EndCause } from '@/lib/recording/results/endReason';
+import { buildSplits } from '@/lib/recording/results/recordedSplits';
+import {
+  buildRunningWorkout,
+  hasSummary,
+  takeFinalRecord,
+} from '@/lib/recording/results/workoutRecord';
+import type { Checkpoint } from '@/lib/recording/storage/checkpoint';
+import type { WorkoutWrite } from '@/lib/recording/storage/pendingWrite';
+import type { WriteQueue } from '@/lib/recording/storage/writeQueue';
 import { FLUSH_DELAY_MS } from '@/lib/recording/timeouts';
-import { buildRunningWorkout, hasSummary, takeFinalRecord } from '@/lib/recording/workoutRecord';
-import type { WriteQueue } from '@/lib/recording/writeQueue';
 import type { Split, WorkoutRecord } from '@/types/workout';
 
 /** Decides what of one recording needs writing, and queues it. */

@@ -4,12 +4,12 @@ import {
   type Position,
   type Timeline,
 } from '@/lib/analysis/timeline';
-import type { Piece } from '@/lib/recording/piece';
-import { MAX_SAMPLE_STEP } from '@/lib/recording/statusSample';
+import type { Piece } from '@/lib/recording/piece/piece';
+import { MAX_SAMPLE_STEP } from '@/lib/recording/samples/statusSample';
 import type { HeartRateReading } from '@/types/live';
 import type { HeartRateSource } from '@/types/workout';
 
-export interface Measurement {
+interface Measurement {
   /** 0 when not rowing, and null when unknown. */
   rate: number | null;
   heartRate: HeartRateReading | null;

@@ -1,10 +1,10 @@
-import type { Piece } from '@/lib/recording/piece';
+import type { Piece } from '@/lib/recording/piece/piece';
 import {
   hasReachedTarget,
   type PieceInterval,
   type Totals,
   ZERO_TOTALS,
-} from '@/lib/recording/pieceInterval';
+} from '@/lib/recording/piece/pieceInterval';
 import { roundToDecimals } from '@/utils/math';
 
 /** Less than this shows as 0 m. */

@@ -1,16 +1,16 @@
 import { getAveragePace, getAverageWatts } from '@/lib/analysis/pace';
-import { type EndCause, getEndReason } from '@/lib/recording/endReason';
-import type { Totals } from '@/lib/recording/pieceInterval';
-import { buildSplits } from '@/lib/recording/recordedSplits';
-import type { Recording } from '@/lib/recording/recording';
+import type { Totals } from '@/lib/recording/piece/pieceInterval';
 import {
   addTotals,
   getRemainder,
   getTotals,
   listKeptParts,
   type Remainder,
-} from '@/lib/recording/remainder';
-import { applySummary, type Summary } from '@/lib/recording/summary';
+} from '@/lib/recording/piece/remainder';
+import type { Recording } from '@/lib/recording/recording';
+import { type EndCause, getEndReason } from '@/lib/recording/results/endReason';
+import { buildSplits } from '@/lib/recording/results/recordedSplits';
+import { applySummary, type Summary } from '@/lib/recording/results/summary';
 import { getPlannedIntervals, getTargetPace, type WorkoutGoal } from '@/lib/recording/workoutGoal';
 import type { PlannedInterval } from '@/types/plan';
 import type { Workout, WorkoutRecord } from '@/types/workout';

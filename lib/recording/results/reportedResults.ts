@@ -1,7 +1,7 @@
 import type { Averages } from '@/lib/analysis/timeline';
-import type { Piece } from '@/lib/recording/piece';
-import { filterStrokeRate, type ResultPacket } from '@/lib/recording/statusSample';
-import { applySummary, type Summary } from '@/lib/recording/summary';
+import type { Piece } from '@/lib/recording/piece/piece';
+import { applySummary, type Summary } from '@/lib/recording/results/summary';
+import { filterStrokeRate, type ResultPacket } from '@/lib/recording/samples/statusSample';
 import type { SplitAveragesPacket, SplitPacket, SummaryPacket } from '@/types/monitorPackets';
 
 /** The split and summary packets of one piece. */

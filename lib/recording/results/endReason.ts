@@ -1,5 +1,5 @@
-import { hasReachedTarget } from '@/lib/recording/pieceInterval';
-import { listKeptParts, type Remainder } from '@/lib/recording/remainder';
+import { hasReachedTarget } from '@/lib/recording/piece/pieceInterval';
+import { listKeptParts, type Remainder } from '@/lib/recording/piece/remainder';
 import { WorkoutState } from '@/types/monitorEnums';
 import type { EndReason } from '@/types/workout';
 

@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
 import { isPlanLoaded } from '@/lib/monitor/monitorPlan';
-import type { Recording } from '@/lib/recording/recording';
-import { changeTargetPace, NO_GOAL, type WorkoutGoal } from '@/lib/recording/workoutGoal';
 import {
   getRecordingProgress,
   getWaitingProgress,
   NO_EFFORT,
   type WorkoutProgress,
-} from '@/lib/recording/workoutProgress';
+} from '@/lib/recording/live/workoutProgress';
+import type { Recording } from '@/lib/recording/recording';
+import { changeTargetPace, NO_GOAL, type WorkoutGoal } from '@/lib/recording/workoutGoal';
 import type { LiveWorkout, RecorderEvent, RecorderState } from '@/types/live';
 import type { StatusPacket } from '@/types/monitorPackets';
 import type { Opponent, WorkoutPlan } from '@/types/plan';

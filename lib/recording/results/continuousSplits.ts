@@ -1,6 +1,6 @@
 import { createSplit, divideRange, type SplitGrid, type SplitValues } from '@/lib/analysis/splits';
 import type { Position, PositionAxis, Timeline } from '@/lib/analysis/timeline';
-import type { ReportedResults } from '@/lib/recording/reportedResults';
+import type { ReportedResults } from '@/lib/recording/results/reportedResults';
 import { IntervalType } from '@/types/monitorEnums';
 import type { SplitPacket } from '@/types/monitorPackets';
 

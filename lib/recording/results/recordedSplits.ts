@@ -1,7 +1,7 @@
 import { createSplit, getDefaultSplitGrid, numberSplits } from '@/lib/analysis/splits';
-import { buildContinuousSplits } from '@/lib/recording/continuousSplits';
+import { type IntervalPart, listKeptParts, type Remainder } from '@/lib/recording/piece/remainder';
 import type { Recording } from '@/lib/recording/recording';
-import { type IntervalPart, listKeptParts, type Remainder } from '@/lib/recording/remainder';
+import { buildContinuousSplits } from '@/lib/recording/results/continuousSplits';
 import type { Split } from '@/types/workout';
 
 export function buildIntervalSplit({ statistics, results }: Recording, part: IntervalPart): Split {

@@ -1,5 +1,5 @@
 import { isActiveState } from '@/lib/monitor/workoutState';
-import { getLastSplit, isAfterWork, isWorkState } from '@/lib/recording/intervalState';
+import { getLastSplit, isAfterWork, isWorkState } from '@/lib/recording/piece/intervalState';
 import {
   applyCounters,
   applyReportedSplit,
@@ -8,13 +8,13 @@ import {
   completeWork,
   createInterval,
   type PieceInterval,
-} from '@/lib/recording/pieceInterval';
+} from '@/lib/recording/piece/pieceInterval';
 import {
   type Counters,
   getWorkoutType,
   MAX_SAMPLE_STEP,
   type StatusSample,
-} from '@/lib/recording/statusSample';
+} from '@/lib/recording/samples/statusSample';
 import { MonitorWorkoutType } from '@/types/monitorEnums';
 import type { SplitPacket, StatusPacket } from '@/types/monitorPackets';
 import type { PlannedInterval } from '@/types/plan';

@@ -1,9 +1,9 @@
 import { mean } from 'd3-array';
 
 import { convertPaceToWatts, getAveragePace, getAverageWatts } from '@/lib/analysis/pace';
-import { buildIntervalSplit } from '@/lib/recording/recordedSplits';
+import { getTotals } from '@/lib/recording/piece/remainder';
 import type { Recording } from '@/lib/recording/recording';
-import { getTotals } from '@/lib/recording/remainder';
+import { buildIntervalSplit } from '@/lib/recording/results/recordedSplits';
 import { getPlannedIntervals, getTargetPace, type WorkoutGoal } from '@/lib/recording/workoutGoal';
 import type { LiveInterval, LivePhase, LiveWorkout } from '@/types/live';
 import { StrokeState } from '@/types/monitorEnums';
