@@ -22,7 +22,7 @@ async function openConnected(app: AppDriver, files: SampleFile[]): Promise<void>
 async function restoreFiles(app: AppDriver, files: SampleFile[]): Promise<void> {
   await openConnected(app, files);
   await app.pressControl('Restore my rows');
-  await app.waitForText('Restore finished');
+  await app.waitForText(files.length > 0 ? 'Restore finished' : 'No rows found');
 }
 
 export const scenarios: Scenario[] = [
