@@ -1,6 +1,6 @@
+import type { TextEntries } from '@/dev/storage/memoryStorage';
 import { type FakeRequest, getBearerToken } from '@/dev/sync/fakeApi';
 import { createFakeServerStore } from '@/dev/sync/fakeServerStore';
-import type { TextEntries } from '@/dev/storage/memoryStorage';
 import type { OAuthClientKeys } from '@/types/network';
 
 interface Grant {

@@ -1,4 +1,4 @@
-import { createQueueFixture, flushPromises, WORKOUT_ID } from '@/tests/fixtures/sync';
+import { createQueueFixture, flushPromises } from '@/tests/fixtures/sync';
 
 describe('connecting', () => {
   test('counts earlier workouts without sending them', async () => {
