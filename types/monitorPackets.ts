@@ -15,11 +15,9 @@ export interface StatusPacket {
   elapsedS: number;
   distanceM: number;
   workoutType: MonitorWorkoutType;
-  intervalType: IntervalType;
   workoutState: WorkoutState;
   isRowing: boolean;
   strokeState: StrokeState;
-  totalWorkDistanceM: number;
   /** Of the workout or the current interval. Null for Just Row, calories and watt-minutes. */
   target: PieceTarget | null;
   dragFactor: number | null;
@@ -32,7 +30,6 @@ export interface PaceStatusPacket {
   rate: number;
   hr: number | null;
   pace: number | null;
-  avgPace: number | null;
   restDistanceM: number;
   restRemainingS: number;
   /** Null on firmware that omits the byte. */
@@ -44,7 +41,6 @@ export interface IntervalStatusPacket {
   kind: 'intervalStatus';
   elapsedS: number;
   intervalCount: number;
-  avgWatts: number;
   calories: number;
   lastSplitDurationS: number;
   lastSplitDistanceM: number;
@@ -57,8 +53,6 @@ export interface StrokePacket {
   distanceM: number;
   driveLengthM: number;
   driveTimeS: number;
-  recoveryTimeS: number;
-  strokeDistanceM: number;
   /** Whole newtons. */
   peakForceN: number;
   strokeCount: number;
@@ -67,7 +61,6 @@ export interface StrokePacket {
 /** Characteristic 0036. */
 export interface StrokePowerPacket {
   kind: 'strokePower';
-  elapsedS: number;
   watts: number;
   caloriesPerHour: number;
   strokeCount: number;
@@ -96,13 +89,8 @@ export interface SplitPacket {
 /** Characteristic 0038. */
 export interface SplitAveragesPacket {
   kind: 'splitAverages';
-  elapsedS: number;
   rate: number;
   hr: number | null;
-  pace: number | null;
-  calories: number;
-  watts: number;
-  dragFactor: number | null;
   splitNumber: number;
 }
 
@@ -112,7 +100,6 @@ export interface SummaryPacket {
   durationS: number;
   distanceM: number;
   dragFactor: number | null;
-  workoutType: MonitorWorkoutType;
 }
 
 /** Characteristic 003A. */
@@ -120,7 +107,6 @@ export interface SummaryDetailsPacket {
   kind: 'summaryDetails';
   splitCount: number;
   calories: number;
-  avgWatts: number;
   restDistanceM: number;
 }
 

@@ -17,8 +17,8 @@ function decodeHeartRate(value: number): number | null {
   return value === 0 || value === 0xff ? null : value;
 }
 
-function decodePace(value: number, unitsPerSecond: number): number | null {
-  return value === 0 || value === 0xffff ? null : value / unitsPerSecond;
+function decodePace(value: number): number | null {
+  return value === 0 || value === 0xffff ? null : value / 100;
 }
 
 function decodeTarget(duration: number, durationType: DurationType): PieceTarget | null {
@@ -36,11 +36,9 @@ const LAYOUTS: Record<string, PacketLayout | undefined> = {
       elapsedS: read(0, 3) / 100,
       distanceM: read(3, 3) / 10,
       workoutType: read(6, 1),
-      intervalType: read(7, 1),
       workoutState: read(8, 1),
       isRowing: read(9, 1) === 1,
       strokeState: read(10, 1),
-      totalWorkDistanceM: read(11, 3),
       target: decodeTarget(read(14, 3), read(17, 1)),
       dragFactor: read(18, 1) || null,
     }),
@@ -52,8 +50,7 @@ const LAYOUTS: Record<string, PacketLayout | undefined> = {
       elapsedS: read(0, 3) / 100,
       rate: read(5, 1),
       hr: decodeHeartRate(read(6, 1)),
-      pace: decodePace(read(7, 2), 100),
-      avgPace: decodePace(read(9, 2), 100),
+      pace: decodePace(read(7, 2)),
       restDistanceM: read(11, 2),
       restRemainingS: read(13, 3) / 100,
       machineType: length > 16 ? read(16, 1) : null,
@@ -65,7 +62,6 @@ const LAYOUTS: Record<string, PacketLayout | undefined> = {
       kind: 'intervalStatus',
       elapsedS: read(0, 3) / 100,
       intervalCount: read(3, 1),
-      avgWatts: read(4, 2),
       calories: read(6, 2),
       // Documented in tenths of a second, but monitors send hundredths.
       lastSplitDurationS: read(14, 3) / 100,
@@ -80,8 +76,6 @@ const LAYOUTS: Record<string, PacketLayout | undefined> = {
       distanceM: read(3, 3) / 10,
       driveLengthM: read(6, 1) / 100,
       driveTimeS: read(7, 1) / 100,
-      recoveryTimeS: read(8, 2) / 100,
-      strokeDistanceM: read(10, 2) / 100,
       peakForceN: convertToNewtons(read(12, 2) / 10),
       strokeCount: read(18, 2),
     }),
@@ -90,7 +84,6 @@ const LAYOUTS: Record<string, PacketLayout | undefined> = {
     minLength: 15,
     decode: (read) => ({
       kind: 'strokePower',
-      elapsedS: read(0, 3) / 100,
       watts: read(3, 2),
       caloriesPerHour: read(5, 2),
       strokeCount: read(7, 2),
@@ -114,13 +107,8 @@ const LAYOUTS: Record<string, PacketLayout | undefined> = {
     minLength: 18,
     decode: (read) => ({
       kind: 'splitAverages',
-      elapsedS: read(0, 3) / 100,
       rate: read(3, 1),
       hr: decodeHeartRate(read(4, 1)),
-      pace: decodePace(read(6, 2), 10),
-      calories: read(8, 2),
-      watts: read(14, 2),
-      dragFactor: read(16, 1) || null,
       splitNumber: read(17, 1),
     }),
   },
@@ -131,7 +119,6 @@ const LAYOUTS: Record<string, PacketLayout | undefined> = {
       durationS: read(4, 3) / 100,
       distanceM: read(7, 3) / 10,
       dragFactor: read(15, 1) || null,
-      workoutType: read(17, 1),
     }),
   },
   [CHARACTERISTIC_IDS.summaryDetails]: {
@@ -140,7 +127,6 @@ const LAYOUTS: Record<string, PacketLayout | undefined> = {
       kind: 'summaryDetails',
       splitCount: read(7, 1),
       calories: read(8, 2),
-      avgWatts: read(10, 2),
       restDistanceM: read(12, 3),
     }),
   },

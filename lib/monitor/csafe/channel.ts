@@ -5,6 +5,7 @@ import { createFrameParser, encodeFrame } from '@/lib/monitor/csafe/framing';
 import { type CsafeResponse, decodeResponse } from '@/lib/monitor/csafe/responses';
 import { waitForEvent } from '@/lib/monitor/waitForEvent';
 import type { Unsubscribe } from '@/types/services';
+import { delay } from '@/utils/delay';
 import { createEmitter } from '@/utils/emitter';
 import { encodeHex } from '@/utils/hex';
 
@@ -34,7 +35,7 @@ export function createCsafeChannel(
 
   async function waitForFrameSpacing(): Promise<void> {
     const delayMs = MIN_FRAME_SPACING_MS - Math.abs(Date.now() - lastRequestAt);
-    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+    if (delayMs > 0) await delay(delayMs);
     lastRequestAt = Date.now();
   }
 

@@ -1,42 +1,23 @@
 import type { SimulatorControls } from '@/dev/monitor/controls';
-import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { Scenario } from '@/scripts/screenshots/scenario';
 import { connectMonitor, setSimulator } from '@/scripts/screenshots/steps/rowing';
 import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
 
 const FIRST_RUN = { screen: 'connect', settings: { hasCompletedFirstRun: false } };
 
-async function startSearch(app: AppDriver, controls: Partial<SimulatorControls>): Promise<void> {
-  await setSimulator(app, controls);
-  await app.pressControl('Find my monitor');
-}
-
 function createSearchScenario(
   state: string,
   controls: Partial<SimulatorControls>,
   expectedText: string,
+  { pressesMonitor = false } = {},
 ): Scenario {
   return {
     ...FIRST_RUN,
     state,
     async prepare(app) {
-      await startSearch(app, controls);
-      await app.waitForText(expectedText);
-    },
-  };
-}
-
-function createAttemptScenario(
-  state: string,
-  controls: Partial<SimulatorControls>,
-  expectedText: string,
-): Scenario {
-  return {
-    ...FIRST_RUN,
-    state,
-    async prepare(app) {
-      await startSearch(app, controls);
-      await app.pressControl(/Strong signal/);
+      await setSimulator(app, controls);
+      await app.pressControl('Find my monitor');
+      if (pressesMonitor) await app.pressControl(/Strong signal/);
       await app.waitForText(expectedText);
     },
   };
@@ -55,9 +36,15 @@ export const scenarios: Scenario[] = [
   createSearchScenario('denied', { bluetoothState: 'unauthorized' }, 'Bluetooth isn’t allowed'),
   createSearchScenario('bluetooth-off', { bluetoothState: 'poweredOff' }, 'Bluetooth is off'),
   createSearchScenario('location-off', { bluetoothState: 'locationOff' }, 'Location is off'),
-  createAttemptScenario('connecting', { connectDelayMs: 60_000 }, 'Connecting…'),
-  createAttemptScenario('failed', { failsToConnect: true }, 'Couldn’t connect'),
-  createAttemptScenario('ski-erg', { machineType: 'skiErg' }, 'on a SkiErg'),
+  createSearchScenario('connecting', { connectDelayMs: 60_000 }, 'Connecting…', {
+    pressesMonitor: true,
+  }),
+  createSearchScenario('failed', { failsToConnect: true }, 'Couldn’t connect', {
+    pressesMonitor: true,
+  }),
+  createSearchScenario('ski-erg', { machineType: 'skiErg' }, 'on a SkiErg', {
+    pressesMonitor: true,
+  }),
   {
     screen: 'connect',
     state: 'connected',

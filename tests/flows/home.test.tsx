@@ -1,0 +1,207 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { createProgram } from '@/dev/monitor/program';
+import { findWorkout } from '@/lib/db/workoutRepository';
+import {
+  fillField,
+  forceQuitApp,
+  launchApp,
+  pressControl,
+  relaunchApp,
+} from '@/tests/fixtures/app';
+import {
+  getMonitorProgram,
+  launchHome,
+  pressAndWaitForSend,
+  waitForSend,
+} from '@/tests/fixtures/home';
+import { getLiveWorkout, rowForSeconds, setSimulator, startWorkout } from '@/tests/fixtures/rowing';
+
+test('starts Just Row with one press', async () => {
+  const app = await launchHome();
+
+  await pressAndWaitForSend('Just Row');
+
+  expect(screen).toHavePathname('/live');
+  expect(getLiveWorkout(app).type).toBe('justRow');
+});
+
+describe('without a monitor', () => {
+  beforeEach(() => launchApp());
+
+  test('disables Send to monitor and gives the reason', () => {
+    expect(screen.getByRole('button', { name: 'Send to monitor' })).toBeDisabled();
+    expect(screen.getByText('Connect your rower to send a workout.')).toBeOnTheScreen();
+  });
+
+  test('leads from Just Row to Connect', async () => {
+    await pressControl('Just Row');
+    await pressControl('Connect rower');
+
+    expect(screen).toHavePathname('/connect');
+  });
+});
+
+describe('fields', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchHome({ settings: { defaultTargetPace: 120 } });
+  });
+
+  test('steps from a preset', async () => {
+    await pressControl('5k');
+    await pressControl('Increase workout distance');
+
+    expect(screen.getByLabelText('Workout distance')).toHaveDisplayValue('5,500');
+  });
+
+  test('projects the result at the target pace', () => {
+    expect(screen.getByText('Finishes in 8:00.0 · 203 W')).toBeOnTheScreen();
+  });
+
+  test('formats a number pad entry on blur', async () => {
+    await fillField('Target pace', '1525');
+
+    fireEvent(screen.getByLabelText('Target pace'), 'blur');
+
+    expect(screen.getByLabelText('Target pace')).toHaveDisplayValue('1:52.5');
+  });
+
+  test('shows no error while a value is being typed', async () => {
+    fireEvent(screen.getByLabelText('Workout distance'), 'focus');
+
+    await fillField('Workout distance', '5');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('names the allowed range in place of sending an invalid distance', async () => {
+    await fillField('Workout distance', '50');
+
+    await pressAndWaitForSend('Send to monitor');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a distance from 100 to 42,195 m.');
+    expect(getLiveWorkout(app)).toBeNull();
+  });
+
+  test('says that 10:00:00 is sent as 9:59:59', async () => {
+    await pressControl('Time', 'radio');
+
+    await fillField('Workout time', '10:00:00');
+
+    expect(screen.getByText('Sent as 9:59:59, the monitor’s maximum.')).toBeOnTheScreen();
+  });
+
+  test('follows a change of the default target pace', () => {
+    act(() => app.runtime.settings.setState({ defaultTargetPace: 126.5 }));
+
+    expect(screen.getByLabelText('Target pace')).toHaveDisplayValue('2:06.5');
+  });
+
+  test('sends a list of different intervals', async () => {
+    await pressControl('Intervals', 'radio');
+    await pressControl('Mixed');
+    await pressControl('1,000 m');
+    await pressControl('Remove');
+    await pressControl('Add interval');
+    await fillField('Work', '250');
+    await pressControl('Use a target pace', 'switch');
+    await fillField('Target pace', '145');
+    await pressControl('Done');
+
+    await pressAndWaitForSend('Send to monitor');
+
+    expect(getMonitorProgram(app)).toEqual(
+      createProgram({
+        type: 'intervals',
+        intervals: [
+          { type: 'distance', targetValue: 500, restDurationS: 60, targetPace: null },
+          { type: 'distance', targetValue: 250, restDurationS: 0, targetPace: 105 },
+        ],
+      }),
+    );
+  });
+});
+
+test('sends a refused workout on a second try', async () => {
+  const app = await launchHome({ simulator: { workoutHandling: 'discard' } });
+  await pressAndWaitForSend('Send to monitor');
+  expect(screen.getByText('The monitor didn’t take the workout')).toBeOnTheScreen();
+  setSimulator(app, { workoutHandling: 'load' });
+
+  await pressAndWaitForSend('Try again');
+
+  expect(screen).toHavePathname('/live');
+});
+
+describe('sending during a workout', () => {
+  let app;
+  let workoutId;
+
+  beforeEach(async () => {
+    app = await launchHome();
+    await startWorkout(app, { type: 'justRow', targetPace: null });
+    await rowForSeconds(30);
+    workoutId = getLiveWorkout(app).id;
+    await pressControl('Minimise');
+    await pressControl('Send to monitor');
+  });
+
+  test('keeps the workout when declined', async () => {
+    await pressControl('Keep rowing');
+
+    expect(getLiveWorkout(app)).toMatchObject({ id: workoutId, phase: 'rowing' });
+  });
+
+  test('saves the workout and opens Live when confirmed', async () => {
+    await pressAndWaitForSend('Save and send');
+
+    expect(await findWorkout(app.runtime.database, workoutId)).toMatchObject({ status: 'saved' });
+    expect(screen).toHavePathname('/live');
+  });
+});
+
+test('repeats a recent workout with two presses', async () => {
+  const app = await launchHome();
+  await pressControl('5k');
+  await pressAndWaitForSend('Send to monitor');
+  await pressControl('Minimise');
+  await pressAndWaitForSend('Just Row');
+  await pressControl('Minimise');
+  await pressControl('1k');
+
+  await pressControl('5,000 m');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Send to monitor' }).pop());
+  await waitForSend();
+
+  expect(getMonitorProgram(app)).toEqual(
+    createProgram({ type: 'distance', targetValue: 5000, targetPace: null }),
+  );
+});
+
+describe('a favourite', () => {
+  beforeEach(async () => {
+    const app = await launchApp();
+    await pressControl('6k');
+    await pressControl('Add to favourites');
+    await fillField('Name', 'Club test');
+    await pressControl('Save');
+    forceQuitApp();
+    await relaunchApp(app);
+    await pressControl('Club test');
+  });
+
+  test('loads into the builder after a relaunch', async () => {
+    await pressControl('Adjust');
+
+    expect(screen.getByLabelText('Workout distance')).toHaveDisplayValue('6,000');
+  });
+
+  test('can be removed', async () => {
+    await pressControl('Rename or remove');
+    await pressControl('Remove');
+
+    expect(screen.queryByText('Club test')).toBeNull();
+  });
+});
