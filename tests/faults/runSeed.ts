@@ -33,6 +33,8 @@ const WORKOUTS = [
 ];
 const LONG_WORKOUT_DURATION_S = 100;
 const FAULTY_SYNC_DURATION_S = 15;
+/** Long enough to notice a silent link and connect again. */
+const RECONNECT_DURATION_S = 14;
 const MAX_SYNC_ROUND_COUNT = 10;
 const SYNC_ROUND_DURATION_MS = 6 * 60_000;
 
@@ -93,7 +95,7 @@ async function runScenario(scenario, seed) {
   await endWorkout(scenario, faultNames);
   await scenario.runFor(FAULTY_SYNC_DURATION_S, faultNames);
   await scenario.removeAllFaults();
-  await scenario.runFor(3);
+  await scenario.runFor(showsEnd ? RECONNECT_DURATION_S : 1);
   await completeSync(scenario);
 
   const { database } = scenario.process.runtime;

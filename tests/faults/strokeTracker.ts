@@ -11,17 +11,18 @@ export function getStrokeSignature({ driveLengthM, driveTimeS, peakForce }) {
 export function createStrokeTracker(scenario) {
   const strokesByKey = new Map();
   let unflushedStrokes = [];
-  let lastStatusTimeMs = -Infinity;
+  let lastStatusAt = null;
+  let lastSampleAt = -Infinity;
   let storageReadyTimeMs = 0;
 
-  /** A stroke can be placed only once status packets have shown its workout and interval. */
+  /** A stroke can be placed only when a recent sample has shown its workout and interval. */
   function isRecording(intervalIndex) {
     const { liveWorkout } = scenario.process.runtime.recorder.store.getState();
     return (
       ['rowing', 'paused', 'resting'].includes(liveWorkout?.phase) &&
       liveWorkout.reconnectDeadlineAt === null &&
       (liveWorkout.interval?.index ?? 0) === intervalIndex &&
-      scenario.timeMs - lastStatusTimeMs <= MAX_LOSS_MS
+      Math.abs(Date.now() - lastSampleAt) <= MAX_LOSS_MS
     );
   }
 
@@ -29,9 +30,11 @@ export function createStrokeTracker(scenario) {
     listStrokes: () => [...strokesByKey.values()],
 
     addPacket({ characteristicId, bytes }) {
-      if (characteristicId !== '0031' && characteristicId !== '0035') return;
+      if (!['0031', '0033', '0035'].includes(characteristicId)) return;
       const packet = decodePacket(characteristicId, bytes);
-      if (packet?.kind === 'status') lastStatusTimeMs = scenario.timeMs;
+      if (packet?.kind === 'status') lastStatusAt = Date.now();
+      if (packet?.kind === 'intervalStatus' && lastStatusAt === Date.now())
+        lastSampleAt = lastStatusAt;
       if (packet?.kind !== 'stroke' || packet.strokeCount === 0) return;
 
       const { program, splits } = scenario.services.bluetooth.monitor.getSnapshot();

@@ -59,7 +59,8 @@ export function buildContinuousSplits(range: SplitRange): SplitValues[] {
 
     const { splitDistanceM, splitDurationS, splitNumber } = packet;
     const splitEnd = { t: packet.elapsedS, distanceM: packet.distanceM, [axis]: to };
-    if (cursor[axis] - from > MAX_ROUNDING_ERROR[axis]) {
+    const isPartlySaved = range.start[axis] > Math.max(0, from);
+    if (isPartlySaved || cursor[axis] - from > MAX_ROUNDING_ERROR[axis]) {
       deriveSplitsUpTo(splitEnd);
       continue;
     }

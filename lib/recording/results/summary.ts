@@ -74,6 +74,20 @@ function fillMissedIntervals(
   return filled;
 }
 
+/** With no interval missed, only the last can be `partial`, and it takes the whole difference. */
+function correctUnfinishedInterval(
+  intervals: readonly PieceInterval[],
+  summary: Summary,
+): PieceInterval[] {
+  return intervals.map((interval) => {
+    if (interval.result !== 'partial') return interval;
+    const [durationS, distanceM] = WORK_FIELDS.map((field) =>
+      roundToDecimals(interval[field] + getDifference(summary, intervals, field), 2),
+    );
+    return { ...interval, durationS, distanceM };
+  });
+}
+
 function matchesIntervals(
   summary: Summary,
   intervals: readonly PieceInterval[],
@@ -100,11 +114,11 @@ export function applySummary(piece: Piece, summary: Summary): SummarizedPiece | 
   );
   if (!matchesIntervals(summary, covered, missed.length > 0)) return null;
 
-  const { durationS, distanceM, details } = summary;
+  const { details } = summary;
   const filled =
-    piece.type === 'intervals'
+    missed.length > 0
       ? fillMissedIntervals(covered, missed, summary)
-      : [{ ...current, durationS, distanceM }];
+      : correctUnfinishedInterval(covered, summary);
   const correction = {
     ...ZERO_TOTALS,
     durationS: getDifference(summary, filled, 'durationS'),

@@ -20,12 +20,11 @@ export class StrokeSequence {
     this.hasMissedSamples = true;
   }
 
-  /** The monitor sends each stroke twice, and the second packet can follow an interval's reset. */
-  isRepeated({ strokeCount, intervalIndex }: StrokeCounters): boolean {
+  /** The monitor sends each stroke twice. */
+  isRepeated({ strokeCount, intervalIndex, elapsedS }: StrokeCounters): boolean {
     if (this.lastStroke?.strokeCount !== strokeCount) return false;
-    return (
-      this.lastStroke.intervalIndex === intervalIndex || (strokeCount > 1 && !this.hasMissedSamples)
-    );
+    // A second packet that follows an interval's reset implies more than one stroke a second.
+    return this.lastStroke.intervalIndex === intervalIndex || strokeCount - 1 > elapsedS;
   }
 
   addStroke(stroke: StrokeCounters): Continuity {
