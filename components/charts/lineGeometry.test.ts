@@ -39,6 +39,12 @@ test('keeps a 20-stroke sprint in the scale of a long steady workout', () => {
   expect(createPaceGeometry(paces).plot.yScale.domain()[0]).toBe(100);
 });
 
+test('keeps the uneven strokes of a short workout in the scale', () => {
+  const { plot } = createPaceGeometry([305, 272, 270, 298, 271, 273, 300, 272, 271]);
+
+  expect(plot.yScale.domain()).toEqual([270, 310]);
+});
+
 test('includes a distant target in the scale', () => {
   const { plot } = createPaceGeometry([120, 121], { targets: [{ fromX: 0, toX: 10, y: 100 }] });
 
