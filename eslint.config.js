@@ -12,6 +12,10 @@ const ICON_BARREL = {
   allowTypeImports: true,
   message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.9 MB to the bundle.',
 };
+const ZOD_ROOT = {
+  regex: '^zod$',
+  message: 'Import zod/v3; the root entry bundles every locale, which adds 0.5 MB.',
+};
 const PARENT_DIRECTORY = { group: ['../*'], message: 'Use the @/ alias.' };
 const DEVICE_LIBRARIES = {
   group: [
@@ -42,7 +46,7 @@ function restrictImports(files, patterns) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [DEV_CODE, ICON_BARREL, PARENT_DIRECTORY, ROUTES, ...patterns] },
+        { patterns: [DEV_CODE, ICON_BARREL, ZOD_ROOT, PARENT_DIRECTORY, ROUTES, ...patterns] },
       ],
     },
   };

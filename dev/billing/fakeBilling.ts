@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createMemorySettingsStorage, type TextEntries } from '@/dev/storage/memoryStorage';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { FakeCloud } from '@/dev/cloud/fakeCloud';
 import type { FakeGoogleAccount } from '@/dev/cloud/fakeGoogleAccount';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { NO_ENTITLEMENT } from '@/lib/billing/products';
@@ -10,7 +10,7 @@ import { withTimeout } from '@/utils/withTimeout';
 /** How long a screen waits for a store call that shows no system prompt. */
 export const STORE_TIMEOUT_MS = 15_000;
 
-const storedEntitlementSchema: z.ZodType<StoredEntitlement> = z.object({
+const storedEntitlementSchema: z.ZodType<StoredEntitlement, z.ZodTypeDef, unknown> = z.object({
   active: z.boolean(),
   productId: z.string().nullable(),
   expiresAt: z.number().nullable(),

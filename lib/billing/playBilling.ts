@@ -1,5 +1,5 @@
 import { add } from 'date-fns/add';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { PLAY_MANAGEMENT_URL } from '@/lib/billing/managementUrls';
 import { convertOfferToProduct, getOfferTrial, selectOffer } from '@/lib/billing/playOffers';

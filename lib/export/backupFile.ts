@@ -1,5 +1,5 @@
 import { pairs } from 'd3-array';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   remoteCopySchema,
@@ -40,7 +40,10 @@ const strokeTableSchema = z
   )
   .pipe(z.array(strokeSchema));
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().positive() });
+const headerSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  version: z.number().int().positive(),
+});
 
 const bodySchema = z.object({
   workout: workoutSchema,

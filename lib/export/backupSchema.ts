@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { PlannedInterval } from '@/types/plan';
 import { DESTINATION_IDS, type RemoteCopy } from '@/types/sync';
@@ -19,7 +19,7 @@ const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const MAX_HEART_RATE = 300;
 
 const measurement = z.number().min(-MAX_MEASUREMENT).max(MAX_MEASUREMENT);
-const count = z.int().min(0).max(MAX_MEASUREMENT);
+const count = z.number().int().min(0).max(MAX_MEASUREMENT);
 const timestamp = z.number().min(0).max(MAX_TIMESTAMP);
 const heartRate = z.number().min(0).max(MAX_HEART_RATE).nullable();
 
@@ -28,7 +28,7 @@ const plannedIntervalSchema = z.object({
   targetValue: measurement,
   restDurationS: measurement,
   targetPace: measurement.nullable(),
-}) satisfies z.ZodType<PlannedInterval>;
+}) satisfies z.ZodType<PlannedInterval, z.ZodTypeDef, unknown>;
 
 export const workoutSchema = z.object({
   id: z.string().min(1),
@@ -59,7 +59,7 @@ export const workoutSchema = z.object({
   isContinued: z.boolean(),
   source: z.enum(['recorded', 'imported']),
   createdAt: timestamp,
-}) satisfies z.ZodType<Workout>;
+}) satisfies z.ZodType<Workout, z.ZodTypeDef, unknown>;
 
 export const splitSchema = z.object({
   index: count,
@@ -71,7 +71,7 @@ export const splitSchema = z.object({
   avgHr: heartRate,
   restDistanceM: measurement,
   restDurationS: measurement,
-}) satisfies z.ZodType<Split>;
+}) satisfies z.ZodType<Split, z.ZodTypeDef, unknown>;
 
 export const strokeSchema = z.object({
   index: count,
@@ -91,10 +91,10 @@ export const strokeSchema = z.object({
   restElapsedS: measurement,
   restDistanceM: measurement,
   isAfterGap: z.boolean(),
-}) satisfies z.ZodType<Stroke>;
+}) satisfies z.ZodType<Stroke, z.ZodTypeDef, unknown>;
 
 export const remoteCopySchema = z.object({
   destination: z.enum(DESTINATION_IDS),
   accountId: z.string(),
   remoteId: z.string(),
-}) satisfies z.ZodType<RemoteCopy>;
+}) satisfies z.ZodType<RemoteCopy, z.ZodTypeDef, unknown>;

@@ -1,5 +1,5 @@
 // The message format of docs/watches.md. targets/watch and targets/wear implement the other side.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isBehindTarget } from '@/lib/analysis/paceBoat';
 import type { LiveWorkout } from '@/types/live';
@@ -12,7 +12,7 @@ const MAX_BPM = 250;
 const watchMessageSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('heartRate'),
-    bpm: z.int().min(MIN_BPM).max(MAX_BPM),
+    bpm: z.number().int().min(MIN_BPM).max(MAX_BPM),
     sampledAt: z.number(),
   }),
   z.object({ type: z.literal('ping') }),

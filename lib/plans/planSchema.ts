@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   INTERVAL_COUNT_FIELD,
@@ -17,14 +17,14 @@ function createValueSchema({ range }: PlanField): z.ZodNumber {
 }
 
 const targetPace = createValueSchema(PACE_FIELD).nullable();
-const pieceShape = { type: z.enum(PIECE_TYPES), targetValue: z.int(), targetPace };
+const pieceShape = { type: z.enum(PIECE_TYPES), targetValue: z.number().int(), targetPace };
 
 const intervalSchema = z
   .object({ ...pieceShape, restDurationS: createValueSchema(REST_FIELD) })
   .refine(({ type, targetValue }) => isInRange(targetValue, INTERVAL_FIELDS[type].range));
 
 /** Accepts the plans that the builder's fields do. */
-export const planSchema: z.ZodType<WorkoutPlan> = z.union([
+export const planSchema: z.ZodType<WorkoutPlan, z.ZodTypeDef, unknown> = z.union([
   z.object({ type: z.literal('justRow'), targetPace }),
   z
     .object(pieceShape)

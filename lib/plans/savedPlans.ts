@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { planSchema } from '@/lib/plans/planSchema';
@@ -30,7 +30,9 @@ export interface SavedPlans {
 }
 
 /** An invalid item is dropped without the rest of its list. */
-function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+function createListSchema<Item>(
+  itemSchema: z.ZodType<Item, z.ZodTypeDef, unknown>,
+): z.ZodType<Item[], z.ZodTypeDef, unknown> {
   return z
     .array(z.unknown())
     .catch([])

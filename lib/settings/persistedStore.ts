@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SettingsStorage } from '@/types/services';
@@ -7,7 +7,7 @@ import { parseJson } from '@/utils/parseJson';
 interface PersistedStoreOptions<State> {
   storage: SettingsStorage;
   key: string;
-  schema: z.ZodType<State>;
+  schema: z.ZodType<State, z.ZodTypeDef, unknown>;
   /** Used when nothing is stored under `key` or the stored value fails `schema`. */
   defaultState: State;
 }

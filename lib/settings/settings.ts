@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createPersistedStore } from '@/lib/settings/persistedStore';
@@ -6,9 +6,9 @@ import type { SettingsStorage } from '@/types/services';
 import { type Settings, THEME_PREFERENCES, UNIT_SYSTEMS } from '@/types/settings';
 
 // Each field has its own fallback, so that a missing or invalid one leaves the others intact.
-const settingsSchema: z.ZodType<Settings> = z.object({
-  maxHr: z.int().positive().nullable().catch(null),
-  birthYear: z.int().positive().nullable().catch(null),
+const settingsSchema: z.ZodType<Settings, z.ZodTypeDef, unknown> = z.object({
+  maxHr: z.number().int().positive().nullable().catch(null),
+  birthYear: z.number().int().positive().nullable().catch(null),
   weightKg: z.number().positive().nullable().catch(null),
   units: z.enum(UNIT_SYSTEMS).catch('metric'),
   theme: z.enum(THEME_PREFERENCES).catch('system'),

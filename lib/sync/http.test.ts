@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseResponse, sendRequest } from '@/lib/sync/http';
 import { createMultipartBody } from '@/lib/sync/httpBody';
@@ -64,9 +64,9 @@ test.each([
   [429, 'retry'],
   [503, 'retry'],
 ])('classifies an unexpected response with status %d as %s', (status, kind) => {
-  expect(() => parseResponse({ status, text: '{}', json: {} }, z.object({ id: z.int() }))).toThrow(
-    expect.objectContaining({ kind }),
-  );
+  expect(() =>
+    parseResponse({ status, text: '{}', json: {} }, z.object({ id: z.number().int() })),
+  ).toThrow(expect.objectContaining({ kind }));
 });
 
 test('builds a multipart body that Node’s parser reads back', async () => {

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import type { HttpBody } from '@/lib/sync/httpBody';
 import { SyncError } from '@/lib/sync/syncError';
@@ -87,7 +87,10 @@ export function createResponseError({ status, text }: HttpResponse): SyncError {
 }
 
 /** Returns the body of a 2xx response that matches `schema`, which a captive portal's does not. */
-export function parseResponse<Body>(response: HttpResponse, schema: z.ZodType<Body>): Body {
+export function parseResponse<Body>(
+  response: HttpResponse,
+  schema: z.ZodType<Body, z.ZodTypeDef, unknown>,
+): Body {
   const body = schema.safeParse(response.json);
   if (!isSuccess(response) || !body.success) throw createResponseError(response);
   return body.data;

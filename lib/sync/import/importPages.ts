@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { listResults } from '@/lib/sync/destinations/logbook/resultRequests';
 import { type ImportContext, importResult } from '@/lib/sync/import/importResult';
@@ -8,7 +8,7 @@ import { SyncError } from '@/lib/sync/syncError';
 // Below this count the import moves on, so that one result whose strokes fail cannot block the rest.
 const MAX_CONSECUTIVE_FAILURES = 3;
 
-const identifiedItemSchema = z.object({ id: z.int() });
+const identifiedItemSchema = z.object({ id: z.number().int() });
 
 function getItemKey(item: unknown): string {
   return JSON.stringify(identifiedItemSchema.safeParse(item).data ?? item);

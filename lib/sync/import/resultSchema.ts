@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseResultDate } from '@/lib/sync/destinations/logbook/resultKey';
 
@@ -7,7 +7,9 @@ const MAX_MEASUREMENT = 1e8;
 const INVALID_HEART_RATE = 255;
 
 /** A detail that is absent, null or invalid is dropped without failing its result. */
-function makeLenient<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
+function makeLenient<Value>(
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>,
+): z.ZodType<Value | undefined, z.ZodTypeDef, unknown> {
   return schema.optional().catch(undefined);
 }
 
@@ -32,7 +34,7 @@ const totalsSchema = z.object({
 const splitSchema = totalsSchema.extend({ type: makeLenient(z.string()), targets: targetsSchema });
 
 export const resultSchema = totalsSchema.extend({
-  id: z.int().positive(),
+  id: z.number().int().positive(),
   type: z.string(),
   date: dateSchema,
   date_utc: makeLenient(dateSchema),
@@ -41,7 +43,7 @@ export const resultSchema = totalsSchema.extend({
   comments: z.string().catch(''),
   stroke_data: z.boolean().catch(false),
   calories_total: optionalMeasurementSchema,
-  drag_factor: makeLenient(z.int().positive()),
+  drag_factor: makeLenient(z.number().int().positive()),
   workout: makeLenient(
     z.object({
       targets: targetsSchema,

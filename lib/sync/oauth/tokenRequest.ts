@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { classifyStatus, type HttpResponse, isSuccess, sendRequest } from '@/lib/sync/http';
 import { createFormBody } from '@/lib/sync/httpBody';

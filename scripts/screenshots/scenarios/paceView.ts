@@ -3,15 +3,14 @@ import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { Scenario } from '@/scripts/screenshots/scenario';
 import {
   INTERVAL_PLAN,
+  JUST_ROW,
   PLAN_2K,
   rowForSeconds,
   sendWorkout,
   setSimulator,
 } from '@/scripts/screenshots/steps/rowing';
 import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
-import type { Opponent, WorkoutPlan } from '@/types/plan';
-
-const JUST_ROW: WorkoutPlan = { type: 'justRow', targetPace: null };
+import type { Opponent } from '@/types/plan';
 
 async function rowWorkout(
   app: AppDriver,

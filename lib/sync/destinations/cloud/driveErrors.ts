@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createResponseError, type HttpResponse } from '@/lib/sync/http';
 import { SyncError, toSyncError } from '@/lib/sync/syncError';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createDriveSession, type DriveSession } from '@/lib/sync/destinations/cloud/driveSession';
 import { createResponseError, type HttpRequest, parseResponse } from '@/lib/sync/http';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   createLogbookProfileStore,
@@ -21,7 +21,7 @@ import type { Account } from '@/types/sync';
 const SCOPE = 'user:read,results:write';
 
 const profileSchema = z.object({
-  data: z.object({ id: z.int(), username: z.string(), gender: genderSchema }),
+  data: z.object({ id: z.number().int(), username: z.string(), gender: genderSchema }),
 });
 
 /** Requests `path`, relative to `/api/users/me`, with `body` as JSON. */

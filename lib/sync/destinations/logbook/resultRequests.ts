@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { LogbookRequester } from '@/lib/sync/destinations/logbook/logbookClient';
 import { isResultOfWorkout } from '@/lib/sync/destinations/logbook/resultKey';
@@ -10,11 +10,11 @@ import { toLocalDate, toWallClock } from '@/utils/localTime';
 
 const MAX_PAGE_SIZE = 250;
 
-const savedResultSchema = z.object({ data: z.object({ id: z.int() }) });
+const savedResultSchema = z.object({ data: z.object({ id: z.number().int() }) });
 const invalidFieldsSchema = z.object({ errors: z.record(z.string(), z.unknown()) });
-const duplicateSchema = z.object({ id: z.int() });
+const duplicateSchema = z.object({ id: z.number().int() });
 const listedResultSchema = z.object({
-  id: z.int(),
+  id: z.number().int(),
   date: z.string(),
   distance: z.number(),
   time: z.number(),
@@ -22,7 +22,9 @@ const listedResultSchema = z.object({
 // Items are validated one at a time by the caller, so that a malformed one does not fail the rest.
 const itemListSchema = z.object({ data: z.array(z.unknown()) });
 const resultPageSchema = itemListSchema.extend({
-  meta: z.object({ pagination: z.object({ total: z.int(), total_pages: z.int() }) }),
+  meta: z.object({
+    pagination: z.object({ total: z.number().int(), total_pages: z.number().int() }),
+  }),
 });
 
 interface ResultPage {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { validateApplicationAccess } from '@/lib/sync/destinations/sharing/stravaOAuth';
 import { type HttpResponse, parseResponse } from '@/lib/sync/http';
