@@ -74,7 +74,7 @@ describe('Bests', () => {
     await pressControl('1k');
 
     expect(screen).toHavePathname('/insights');
-    expect(screen.getByLabelText('3:29.0 best 1k')).toBeOnTheScreen();
+    expect(screen.getByLabelText('3:29.0 your best 1k')).toBeOnTheScreen();
   });
 
   test('loads on a retry after a failed read', async () => {

@@ -3,39 +3,16 @@ import type { ReactElement } from 'react';
 import { BandButton } from '@/components/insights/bands/BandButton';
 import { BandOffsetList } from '@/components/insights/bands/BandOffsetList';
 import { Missing2kNotice } from '@/components/insights/bands/Missing2kNotice';
+import { EffortFigures } from '@/components/insights/bests/EffortFigures';
 import { ColumnsContent } from '@/components/insights/ColumnsContent';
 import { QueryContent } from '@/components/insights/QueryContent';
 import { Card } from '@/components/ui/card';
 import { ListSection } from '@/components/ui/list-section';
-import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { getEffortPace } from '@/lib/analysis/effortStandards';
 import { listPaceBands } from '@/lib/analysis/paceBands';
 import { useBandBaseEffort } from '@/lib/hooks/useBandBaseEffort';
-import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { BestEffort } from '@/types/analysis';
-import { formatPace, formatPreciseDuration } from '@/utils/format';
-
-function BaseEffortCard({ effort }: { effort: BestEffort }): ReactElement {
-  const figureSize = useWindowLayout().isNarrow ? 40 : 48;
-  return (
-    <Card className="flex-row">
-      <Stat
-        className="flex-1"
-        size={figureSize}
-        value={formatPreciseDuration(effort.value)}
-        label="your best 2k"
-      />
-      <Stat
-        className="flex-1"
-        valueClassName="text-accent"
-        size={figureSize}
-        value={formatPace(getEffortPace(effort))}
-        label="base split /500 m"
-      />
-    </Card>
-  );
-}
 
 function renderBands(baseEffort: BestEffort | null): ReactElement {
   if (baseEffort === null) {
@@ -46,7 +23,13 @@ function renderBands(baseEffort: BestEffort | null): ReactElement {
     );
   }
   return (
-    <ColumnsContent leading={<BaseEffortCard effort={baseEffort} />}>
+    <ColumnsContent
+      leading={
+        <Card>
+          <EffortFigures effort={baseEffort} paceLabel="base split /500 m" />
+        </Card>
+      }
+    >
       <ListSection>
         {listPaceBands(getEffortPace(baseEffort)).map((band, bandIndex) => (
           <BandButton key={band.name} band={band} bandIndex={bandIndex} />

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EmptyHistory } from '@/components/history/EmptyHistory';
+import { EffortFigures } from '@/components/insights/bests/EffortFigures';
 import { EffortRow } from '@/components/insights/bests/EffortRow';
 import {
   formatEffortScope,
-  formatEffortValue,
   formatImprovement,
   formatStandardName,
 } from '@/components/insights/bests/formatEffort';
@@ -17,14 +17,10 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListSection } from '@/components/ui/list-section';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { RaceButton } from '@/components/workout-builder/RaceButton';
-import { getEffortPace } from '@/lib/analysis/effortStandards';
 import { useBestProgression } from '@/lib/hooks/useBestProgression';
-import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { EffortKey, PersonalBest } from '@/types/analysis';
-import { formatPace } from '@/utils/format';
 import { formatWorkoutStart } from '@/utils/localTime';
 
 function openWorkout({ workout }: PersonalBest): void {
@@ -32,7 +28,6 @@ function openWorkout({ workout }: PersonalBest): void {
 }
 
 function CurrentBestCard({ best }: { best: PersonalBest }): ReactElement {
-  const figureSize = useWindowLayout().isNarrow ? 40 : 46;
   const scope = formatEffortScope(best);
   return (
     <Card>
@@ -40,21 +35,7 @@ function CurrentBestCard({ best }: { best: PersonalBest }): ReactElement {
         <Text variant="caption">{formatWorkoutStart(best.workout, 'EEEE d MMMM yyyy')}</Text>
         {scope !== null && <Text variant="caption">{scope}</Text>}
       </View>
-      <View className="flex-row flex-wrap gap-3">
-        <Stat
-          className="grow"
-          size={figureSize}
-          value={formatEffortValue(best)}
-          label={`best ${formatStandardName(best.key)}`}
-        />
-        <Stat
-          className="grow"
-          valueClassName="text-accent"
-          size={figureSize}
-          value={formatPace(getEffortPace(best))}
-          label="average /500 m"
-        />
-      </View>
+      <EffortFigures effort={best} paceLabel="average /500 m" />
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"

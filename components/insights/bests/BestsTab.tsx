@@ -7,11 +7,13 @@ import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { BestDetail } from '@/components/insights/bests/BestDetail';
 import { BestList } from '@/components/insights/bests/BestList';
 import { QueryContent } from '@/components/insights/QueryContent';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { STANDARD_2K } from '@/lib/analysis/effortStandards';
 import { usePersonalBests } from '@/lib/hooks/usePersonalBests';
+import { useStaleWorkoutCount } from '@/lib/hooks/useStaleWorkoutCount';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { EffortKey, PersonalBest } from '@/types/analysis';
 import { WORKOUT_TYPE_LABELS } from '@/utils/formatWorkout';
@@ -69,21 +71,23 @@ function TwoPaneBests({ bests }: BestsLayoutProps): ReactElement {
   );
 }
 
+function EmptyBests(): ReactElement {
+  const isAnalyzing = Boolean(useStaleWorkoutCount().data);
+  if (isAnalyzing) return <EmptyState icon={Trophy} title="Finding your bests" />;
+  return (
+    <EmptyHistory
+      icon={Trophy}
+      title="No bests yet"
+      message="Row 500 m or one minute to set your first. A fast stretch inside a longer row counts too."
+    />
+  );
+}
+
 export function BestsTab(): ReactElement {
   const Layout = useWindowLayout().isWide ? TwoPaneBests : SinglePaneBests;
   return (
     <QueryContent query={usePersonalBests()} subject="your bests">
-      {(bests) =>
-        bests.length > 0 ? (
-          <Layout bests={bests} />
-        ) : (
-          <EmptyHistory
-            icon={Trophy}
-            title="No bests yet"
-            message="Row 500 m or one minute to set your first. A fast stretch inside a longer row counts too."
-          />
-        )
-      }
+      {(bests) => (bests.length > 0 ? <Layout bests={bests} /> : <EmptyBests />)}
     </QueryContent>
   );
 }

@@ -64,7 +64,7 @@ export function TrendTable({
     return (
       <TableRow
         key={period.from}
-        cells={[formatLocalDate(period.from, unit === 'week' ? 'd MMM' : 'MMM yy'), ...values]}
+        cells={[formatLocalDate(period.from, unit === 'week' ? 'd MMM' : 'MMM ’yy'), ...values]}
         description={`${formatPeriodTitle(period, unit)}: ${namedValues.join(', ')}`}
         textClassName={index === selectedIndex && 'font-medium text-accent'}
       />
