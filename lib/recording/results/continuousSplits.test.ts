@@ -56,6 +56,15 @@ test("derives a missed split at the length of the monitor's other splits", async
   ]);
 });
 
+test('starts a split at its boundary when its late packet has the final counters', async () => {
+  const fixture = await createScriptedRecorder(DISTANCE_PIECE);
+  await fixture.rowFor(31);
+
+  await fixture.sendPacket('split', { ...SPLIT_120_M, splitNumber: 1 });
+
+  expect(await terminateAndListSplits(fixture)).toEqual(['120 m in 30 s', '4 m in 1 s']);
+});
+
 test('stores a repeated split packet once', async () => {
   const fixture = await createScriptedRecorder(DISTANCE_PIECE);
   await fixture.rowFor(30);

@@ -20,18 +20,20 @@ interface SplitRange {
   isFinal: boolean;
 }
 
-/** Where a split starts and ends on the axis of `grid`. */
+/** Where a split starts and ends on the axis of `grid`. `cursor` is the previous split's end. */
 function locateSplit(
   packet: SplitPacket,
-  end: Position,
+  cursor: Position,
+  { end, isFinal }: SplitRange,
 ): { grid: SplitGrid; from: number; to: number } {
   const axis: PositionAxis = packet.intervalType === IntervalType.Distance ? 'distanceM' : 't';
   const size = axis === 't' ? packet.splitDurationS : packet.splitDistanceM;
   const counter = axis === 't' ? packet.elapsedS : packet.distanceM;
   // The last split can have any length, and its counters are exact.
-  const isLast = counter >= end[axis] - MAX_ROUNDING_ERROR[axis];
+  const isLast = isFinal && counter >= end[axis] - MAX_ROUNDING_ERROR[axis];
   const isFullLength =
-    !isLast && Math.abs(counter - packet.splitNumber * size) <= MAX_PACKET_LAG[axis];
+    (packet.splitNumber - 1) * size === cursor[axis] ||
+    (!isLast && Math.abs(counter - packet.splitNumber * size) <= MAX_PACKET_LAG[axis]);
   const to = isFullLength ? packet.splitNumber * size : counter;
   const from = to - size;
   const length = packet.splitNumber > 1 ? Math.round(from / (packet.splitNumber - 1)) : size;
@@ -51,7 +53,7 @@ export function buildContinuousSplits(range: SplitRange): SplitValues[] {
   }
 
   for (const packet of results.splitPackets) {
-    const { grid, from, to } = locateSplit(packet, end);
+    const { grid, from, to } = locateSplit(packet, cursor, range);
     const { axis } = grid;
     const isRepeated = to <= cursor[axis];
     if (isRepeated || grid.length <= 0) continue;

@@ -1,5 +1,6 @@
 import { advanceSeconds, createSimulatedRecorder, JUST_ROW } from '@/tests/fixtures/recorder';
 import { createScriptedRecorder } from '@/tests/fixtures/scriptedRecorder';
+import { MonitorWorkoutType, WorkoutState } from '@/types/monitorEnums';
 
 const FIRST_DRIVE = { strokeCount: 1, elapsedS: 1.2, distanceM: 4.8 };
 
@@ -85,4 +86,48 @@ test.each([
 
   const segmentIndexes = fixture.recorder.getStrokes().map((stroke) => stroke.segmentIndex);
   expect([...new Set(segmentIndexes)]).toEqual([0, 1]);
+});
+
+describe('around the start of an interval', () => {
+  const SECOND_INTERVAL = { intervalCount: 1, elapsedS: 0.5, distanceM: 2 };
+
+  async function rowFirstInterval() {
+    const fixture = await createScriptedRecorder({
+      workoutType: MonitorWorkoutType.TimeIntervals,
+      workoutState: WorkoutState.TimeInterval,
+      target: { type: 'time', targetValue: 20 },
+    });
+    await fixture.rowFor(19);
+    await fixture.sendPacket('stroke', { strokeCount: 8 });
+    return fixture;
+  }
+
+  test('holds a stroke with reset counters until a sample shows the reset', async () => {
+    const fixture = await rowFirstInterval();
+    await fixture.sendSample({ elapsedS: 19.5, distanceM: 78 }, ['status']);
+
+    await fixture.sendPacket('stroke', { strokeCount: 1, elapsedS: 0.2, distanceM: 0.8 });
+    await fixture.sendSample(SECOND_INTERVAL);
+
+    expect(fixture.recorder.getStrokes()[1]).toMatchObject({ t: 20.2, intervalIndex: 1 });
+  });
+
+  test("ignores the second packet of the previous interval's last stroke", async () => {
+    const fixture = await rowFirstInterval();
+    await fixture.sendSample(SECOND_INTERVAL);
+
+    await fixture.sendPacket('stroke', { strokeCount: 8 });
+
+    expect(fixture.recorder.getStrokes()).toHaveLength(1);
+  });
+
+  test('keeps a later stroke that has the same count', async () => {
+    const fixture = await rowFirstInterval();
+    await fixture.sendSample(SECOND_INTERVAL);
+    await fixture.rowFor(18);
+
+    await fixture.sendPacket('stroke', { strokeCount: 8 });
+
+    expect(fixture.recorder.getStrokes()[1]).toMatchObject({ intervalIndex: 1, isAfterGap: true });
+  });
 });
