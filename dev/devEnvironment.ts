@@ -1,4 +1,5 @@
 import type { ImperativeRouter } from 'expo-router';
+import type { Dimensions } from 'react-native';
 
 import type { StandIns } from '@/dev/createStandIns';
 import type { FaultySqlConnection } from '@/dev/storage/faultySqlConnection';
@@ -10,6 +11,7 @@ export interface DevEnvironment {
   runtime: AppRuntime;
   sqlConnection: FaultySqlConnection;
   router: ImperativeRouter;
+  dimensions: Dimensions;
 }
 
 /** Keys in `persistentEntries`. A flag is set when its key has any value. */

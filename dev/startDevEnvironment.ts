@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Dimensions } from 'react-native';
 
 import { createStandIns } from '@/dev/createStandIns';
 import type { DevEnvironment } from '@/dev/devEnvironment';
@@ -32,7 +33,13 @@ export function startDevEnvironment(): {
   async function loadEnvironment(): Promise<DevEnvironment> {
     const runtime = await loadAppRuntime(services);
     void saveInitialSamples(runtime, persistentEntries);
-    return { standIns, runtime, router, sqlConnection: await sqlConnection };
+    return {
+      standIns,
+      runtime,
+      router,
+      dimensions: Dimensions,
+      sqlConnection: await sqlConnection,
+    };
   }
 
   return { services, environment: loadEnvironment() };

@@ -31,6 +31,15 @@ function scaleText(fontScale: number): void {
   }
 }
 
+/** Runs in the page, so that layouts which read `useWindowDimensions` see `fontScale`. */
+async function reportFontScale(fontScale: number): Promise<void> {
+  const environment = await globalThis.devEnvironment;
+  environment?.dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = fontScale;
+  });
+  visualViewport?.dispatchEvent(new Event('resize'));
+}
+
 export async function applyViewport(
   page: Page,
   session: CDPSession,
@@ -41,6 +50,8 @@ export async function applyViewport(
   await page.setViewportSize({ width, height });
   await waitForLayout(page);
   if (fontScale === undefined) return;
+  await page.evaluate(reportFontScale, fontScale);
+  await waitForLayout(page);
   await page.evaluate(scaleText, fontScale);
   await waitForLayout(page);
 }
