@@ -1,4 +1,4 @@
-import { formatCount, formatDuration, formatMeters, formatPace } from '@/utils/format';
+import { formatCount, formatDuration, formatMeters, formatPace, joinNames } from '@/utils/format';
 
 test.each([
   [0, '0'],
@@ -34,4 +34,11 @@ test.each([
   [1200, '1,200 rows'],
 ])('formats a count of %d as %s', (count, expected) => {
   expect(formatCount(count, 'row')).toBe(expected);
+});
+
+test.each([
+  [['Logbook'], 'Logbook'],
+  [['Logbook', 'Health', 'Strava'], 'Logbook, Health and Strava'],
+])('joins %j as %s', (names, expected) => {
+  expect(joinNames(names)).toBe(expected);
 });

@@ -6,10 +6,10 @@ import { Pressable, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { formatImprovement, formatStandardName } from '@/components/insights/bests/formatEffort';
-import { joinNames } from '@/components/sync/joinNames';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useWorkoutBests } from '@/lib/hooks/useWorkoutBests';
+import { joinNames } from '@/utils/format';
 
 /** Renders nothing unless the workout recently beat an earlier personal best. */
 export function NewBestCard({ workoutId }: { workoutId: string }): ReactElement | null {

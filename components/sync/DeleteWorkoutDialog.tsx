@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { joinNames } from '@/components/sync/joinNames';
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { FieldError } from '@/components/ui/field-error';
 import { Switch } from '@/components/ui/switch';
@@ -12,6 +11,7 @@ import { useDeviceNoun } from '@/lib/hooks/useDeviceNoun';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import type { Delivery } from '@/types/sync';
 import type { Workout } from '@/types/workout';
+import { joinNames } from '@/utils/format';
 import { formatWorkoutTitle } from '@/utils/formatWorkout';
 import { formatWorkoutStart } from '@/utils/localTime';
 

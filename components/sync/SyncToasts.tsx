@@ -1,10 +1,10 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-import { joinNames } from '@/components/sync/joinNames';
 import { showToast } from '@/components/ui/toast';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import { DESTINATION_IDS, type SyncDestinations, type SyncJob } from '@/types/sync';
+import { joinNames } from '@/utils/format';
 
 // Longer than Strava usually takes to process an upload, so that one toast covers a workout.
 const BATCH_DURATION_MS = 3000;
