@@ -5,3 +5,8 @@ textarea:focus,
 [role='alertdialog']:focus {
   outline: none;
 }
+
+/* Yoga does not shrink text or an SVG unless it is told to. */
+:where([dir='auto'], svg) {
+  flex-shrink: 0;
+}

@@ -16,6 +16,7 @@ export async function captureScenario(browser: Browser, scenario: Scenario): Pro
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     colorScheme: 'dark',
+    reducedMotion: scenario.isMotionReduced ? 'reduce' : 'no-preference',
     deviceScaleFactor: 1.5,
   });
   const errors: string[] = [];

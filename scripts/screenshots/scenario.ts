@@ -10,6 +10,7 @@ export interface Scenario {
   viewports?: readonly ViewportName[];
   /** Live is always dark, so it needs no light screenshot. */
   isDarkOnly?: boolean;
+  isMotionReduced?: boolean;
   /** Stored before launch. The first run counts as completed unless this says otherwise. */
   settings?: Partial<Settings>;
   /** Brings a fresh install with no workouts to the state. */
