@@ -17,6 +17,8 @@ export default function RootLayout(): ReactElement {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
+          // From iOS 26 a swipe anywhere goes back, which would take a drag away from a chart.
+          fullScreenGestureEnabled: false,
           ...(MODAL_ROUTE_NAMES.includes(route.name) && MODAL_OPTIONS),
         })}
       />

@@ -2,6 +2,7 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { DefaultTheme, type Theme, ThemeProvider, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { colorScheme } from 'nativewind';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
@@ -30,12 +31,14 @@ const NAVIGATION_THEMES = {
   dark: createNavigationTheme('dark'),
 };
 
-/** Applies the chosen theme to the app and to the system bars. */
+/** Applies the chosen theme to the app, the system bars and native UI such as the share sheet. */
 export function AppTheme({ children }: { children: ReactNode }): ReactElement {
   const preference = useSettingsStore((settings) => settings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
   const barScheme = usePathname() === '/live' ? 'dark' : scheme;
+
+  useEffect(() => colorScheme.set(preference), [preference]);
 
   useEffect(() => {
     void setBackgroundColorAsync(THEME_COLORS[barScheme].background);

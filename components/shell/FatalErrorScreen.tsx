@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactElement } from 'react';
 import { ScrollView, useColorScheme } from 'react-native';
@@ -17,6 +18,7 @@ export function FatalErrorScreen({ error, retry }: FatalErrorScreenProps): React
   const systemScheme = useColorScheme();
   return (
     <ThemeScope scheme={systemScheme === 'dark' ? 'dark' : 'light'}>
+      <StatusBar style="auto" />
       <ScrollView className="bg-background" contentContainerClassName="grow py-12">
         {error instanceof DatabaseTooNewError ? (
           <EmptyState

@@ -1,15 +1,14 @@
 import * as AlertDialogPrimitive from '@rn-primitives/alert-dialog';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
-import { ThemeScope } from '@/components/ui/theme-scope';
 import { useLatestCallback } from '@/lib/hooks/useLatestCallback';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { GUTTER } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
 
 const MAX_WIDTH = 420;
 const MAX_HEIGHT_FRACTION = 0.85;
@@ -41,55 +40,52 @@ export function AlertDialog({
   onCancel,
   children,
 }: AlertDialogProps): ReactElement | null {
-  const { scheme } = useTheme();
+  const isScreenFocused = useIsFocused();
   const { width, height } = useWindowLayout();
   // The primitive registers its Android back handler only on mount.
   const handleDismiss = useLatestCallback(onCancel);
-  if (!isOpen) return null;
+  if (!isOpen || !isScreenFocused) return null;
   return (
     <AlertDialogPrimitive.Root open onOpenChange={handleDismiss} className="absolute">
-      <AlertDialogPrimitive.Portal>
-        <Animated.View entering={FadeIn.duration(150)} style={StyleSheet.absoluteFill}>
-          <ThemeScope scheme={scheme}>
-            <View className="flex-1 items-center justify-center bg-overlay/60">
-              <AlertDialogPrimitive.Content
-                className="gap-5 rounded-3xl border border-border bg-card p-5"
-                style={{
-                  width: Math.min(MAX_WIDTH, width - 2 * GUTTER),
-                  maxHeight: height * MAX_HEIGHT_FRACTION,
-                }}
-              >
-                <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2">
-                  <AlertDialogPrimitive.Title asChild>
-                    <Text variant="title" className="text-xl">
-                      {title}
-                    </Text>
-                  </AlertDialogPrimitive.Title>
-                  <AlertDialogPrimitive.Description asChild>
-                    <Text variant="description">{message}</Text>
-                  </AlertDialogPrimitive.Description>
-                  {children}
-                </ScrollView>
-                <View className="flex-row flex-wrap-reverse gap-3">
-                  <Button
-                    variant="secondary"
-                    label={cancelLabel}
-                    onPress={() => onCancel()}
-                    className="grow"
-                  />
-                  <Button
-                    variant={isDestructive ? 'destructive' : 'primary'}
-                    label={confirmLabel}
-                    isBusy={isBusy}
-                    onPress={() => onConfirm()}
-                    className="grow"
-                  />
-                </View>
-              </AlertDialogPrimitive.Content>
-            </View>
-          </ThemeScope>
-        </Animated.View>
-      </AlertDialogPrimitive.Portal>
+      <Overlay
+        Portal={AlertDialogPrimitive.Portal}
+        className="flex-1 items-center justify-center bg-overlay/60"
+      >
+        <AlertDialogPrimitive.Content
+          className="gap-5 rounded-3xl border border-border bg-card p-5"
+          style={{
+            width: Math.min(MAX_WIDTH, width - 2 * GUTTER),
+            maxHeight: height * MAX_HEIGHT_FRACTION,
+          }}
+        >
+          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2">
+            <AlertDialogPrimitive.Title asChild>
+              <Text variant="title" className="text-xl">
+                {title}
+              </Text>
+            </AlertDialogPrimitive.Title>
+            <AlertDialogPrimitive.Description asChild>
+              <Text variant="description">{message}</Text>
+            </AlertDialogPrimitive.Description>
+            {children}
+          </ScrollView>
+          <View className="flex-row flex-wrap-reverse gap-3">
+            <Button
+              variant="secondary"
+              label={cancelLabel}
+              onPress={() => onCancel()}
+              className="grow"
+            />
+            <Button
+              variant={isDestructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              isBusy={isBusy}
+              onPress={() => onConfirm()}
+              className="grow"
+            />
+          </View>
+        </AlertDialogPrimitive.Content>
+      </Overlay>
     </AlertDialogPrimitive.Root>
   );
 }

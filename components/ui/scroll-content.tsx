@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClasses } from '@/lib/theme/mergeClasses';
@@ -9,16 +12,18 @@ import { mergeClasses } from '@/lib/theme/mergeClasses';
 const KEYBOARD_CLEARANCE = 64;
 
 interface ScrollContentProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   /** Classes for the centred column, such as a wider `max-w-*`. */
   className?: string;
   children: ReactNode;
 }
 
 /** A scrolling, centred column that keeps the focused field above the keyboard. */
-export function ScrollContent({ className, children }: ScrollContentProps): ReactElement {
+export function ScrollContent({ ref, className, children }: ScrollContentProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type TextInputProps, View } from 'react-native';
 
 import { FieldError } from '@/components/ui/field-error';
 import { Text } from '@/components/ui/text';
+import { TextInput } from '@/components/ui/text-input';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
-import { useTheme } from '@/lib/theme/useTheme';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -21,7 +21,6 @@ export function TextField({
   className,
   ...props
 }: TextFieldProps): ReactElement {
-  const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View className="gap-1.5">
@@ -37,9 +36,6 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
-          keyboardAppearance={scheme}
-          placeholderTextColor={colors['muted-foreground']}
-          cursorColor={colors.accent}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { Appearance } from 'react-native';
 
 import {
   createTestServices,
@@ -24,6 +25,14 @@ test.each([
   await launchApp({ settings: { theme } });
 
   expect(screen.getByText('History')).toHaveStyle({ color: expectedColor });
+});
+
+test('applies the theme override to native UI', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  await launchApp({ settings: { theme: 'dark' } });
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
 test('leads from an unknown link to Row Home', async () => {
