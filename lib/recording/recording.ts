@@ -48,7 +48,7 @@ export class Recording {
   goal: WorkoutGoal;
   remainder: Remainder;
   sample: StatusSample;
-  readings: StrokeReadings = { pace: 0, rate: 0, hr: null };
+  readings: StrokeReadings = { pace: 0, rate: 0, hr: null, pausedS: 0 };
   isRowing: boolean;
   private paceStatus: PaceStatusPacket | null = null;
   private readonly strokeBuffer = new StrokeBuffer();
@@ -153,7 +153,12 @@ export class Recording {
     this.paceStatus = paceStatus ?? this.paceStatus;
     const { pace, rate } = this.paceStatus ?? {};
     const validRate = filterStrokeRate(rate);
-    this.readings = { pace: pace ?? 0, rate: validRate ?? 0, hr: heartRate?.bpm ?? null };
+    this.readings = {
+      pace: pace ?? 0,
+      rate: validRate ?? 0,
+      hr: heartRate?.bpm ?? null,
+      pausedS: this.clock.getPausedS(),
+    };
     const { dragFactor } = status;
     this.statistics.addMeasurement(piece, {
       rate: isRowing ? validRate : 0,

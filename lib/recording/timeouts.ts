@@ -5,6 +5,9 @@ export const RECONNECT_TIMEOUT_MS = 60_000;
 
 export const ABANDON_TIMEOUT_MS = 10 * 60_000;
 
+/** An older heart rate reading counts as no reading. */
+export const MAX_READING_AGE_MS = 15_000;
+
 /** The period of the timer that checks timeouts while no packet arrives. */
 export const CHECK_INTERVAL_MS = 500;
 

@@ -4,6 +4,7 @@ import {
   createSimulatedRecorder,
   JUST_ROW,
 } from '@/tests/fixtures/recorder';
+import { createScriptedRecorder } from '@/tests/fixtures/scriptedRecorder';
 
 const DAY_MS = 86_400_000;
 
@@ -53,6 +54,30 @@ describe('dates', () => {
     const [{ endedAt }] = await fixture.listWorkouts();
     expect(Math.abs(Date.now() - endedAt)).toBeLessThan(1000);
   });
+
+  test('span a pause inside a gap', async () => {
+    const fixture = await createScriptedRecorder();
+    await fixture.rowFor(10);
+    await fixture.reconnectAfter(49.5);
+    await fixture.sendSample({ elapsedS: 20, distanceM: 80 });
+    await fixture.rowFor(5);
+
+    await fixture.recorder.stopWorkout();
+
+    const [{ startedAt, endedAt }] = await fixture.listWorkouts();
+    expect(endedAt - startedAt).toBe(65_000);
+  });
+});
+
+test('a stroke holds the duration of the pauses before it', async () => {
+  const fixture = await rowAndPause();
+  await advanceSeconds(60);
+  fixture.setControls({ isPaused: false });
+
+  await advanceSeconds(10);
+
+  const pausedDurationsS = fixture.recorder.getStrokes().map((stroke) => stroke.pausedS);
+  expect([...new Set(pausedDurationsS)]).toEqual([0, 60.5]);
 });
 
 describe('a Just Row without movement', () => {

@@ -1,5 +1,6 @@
 import type { Totals } from '@/lib/recording/piece/pieceInterval';
 import { MAX_SAMPLE_STEP } from '@/lib/recording/samples/statusSample';
+import { roundToDecimals } from '@/utils/math';
 
 /** One step counts for at most this, so that a wall-clock jump alone cannot abandon a workout. */
 const MAX_WALL_STEP_MS = 5 * 60_000;
@@ -29,18 +30,25 @@ export class WorkoutClock {
     return Math.round(this.monitorTimeS * 1000) + this.completedPausesMs;
   }
 
+  /** How long the monitor's clock has stood still so far. */
+  getPausedS(): number {
+    return roundToDecimals((this.completedPausesMs + this.currentPauseMs) / 1000, 1);
+  }
+
   advance(totals: Totals, isRowing: boolean, timeMs: number): ClockStep {
     const monitorTimeS = totals.durationS + totals.restDurationS;
     const monitorStepS = monitorTimeS - this.monitorTimeS;
     const wallStepMs = Math.min(timeMs - this.lastTimeMs, MAX_WALL_STEP_MS);
     const isStopped = monitorStepS <= 0 && !isRowing;
     const isGap = monitorStepS > MAX_SAMPLE_STEP.elapsedS;
+    const uncountedS = wallStepMs / 1000 - monitorStepS;
+    const hasStoppedInGap = isGap && uncountedS > MAX_SAMPLE_STEP.elapsedS;
 
     if (isStopped) {
       this.currentPauseMs += wallStepMs;
     } else {
       this.completedPausesMs += this.currentPauseMs;
-      this.currentPauseMs = 0;
+      this.currentPauseMs = hasStoppedInGap ? Math.round(uncountedS * 1000) : 0;
     }
     this.idleDurationMs = totals.distanceM > this.distanceM ? 0 : this.idleDurationMs + wallStepMs;
     // A sample is never early, so the least delayed one gives the best estimate of the start.
@@ -49,7 +57,6 @@ export class WorkoutClock {
     this.distanceM = totals.distanceM;
     this.lastTimeMs = timeMs;
 
-    const uncountedS = wallStepMs / 1000 - monitorStepS;
-    return { isGap, hasStopped: isStopped || (isGap && uncountedS > MAX_SAMPLE_STEP.elapsedS) };
+    return { isGap, hasStopped: isStopped || hasStoppedInGap };
   }
 }

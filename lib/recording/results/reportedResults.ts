@@ -40,7 +40,7 @@ export class ReportedResults {
   mergeAverages(splitNumber: number, sampled: Averages): Averages {
     const reported = this.averagesBySplitNumber.get(splitNumber);
     return {
-      rate: filterStrokeRate(reported?.rate) || sampled.rate,
+      rate: filterStrokeRate(reported?.rate) ?? sampled.rate,
       hr: sampled.hr ?? reported?.hr ?? null,
     };
   }

@@ -1,3 +1,4 @@
+import { createDistancePlan, createSimulatedRecorder } from '@/tests/fixtures/recorder';
 import { createScriptedRecorder } from '@/tests/fixtures/scriptedRecorder';
 import { MonitorWorkoutType } from '@/types/monitorEnums';
 
@@ -26,6 +27,14 @@ describe('averages', () => {
     await fixture.rowFor(2, { rate: 24 });
 
     expect((await stopAndGetWorkout(fixture)).avgRate).toBe(24);
+  });
+
+  test('leave out the first stroke, for which the monitor has no rate', async () => {
+    const fixture = await createSimulatedRecorder();
+    await fixture.rowPlan(createDistancePlan(100), 30);
+
+    const [{ workout, splits }] = await fixture.listRecords();
+    expect(Math.abs(workout.avgRate - splits[0].rate)).toBeLessThanOrEqual(1);
   });
 
   test('count rate 0 while the clock runs and nobody rows', async () => {

@@ -1,7 +1,7 @@
 import type { StatusSample } from '@/lib/recording/samples/statusSample';
+import { MAX_READING_AGE_MS } from '@/lib/recording/timeouts';
 import type { HeartRateReading } from '@/types/live';
 
-const MAX_READING_AGE_MS = 15_000;
 const NO_VALUE_BPM = 255;
 
 interface HeartRateSelector {

@@ -57,9 +57,9 @@ export function getWorkoutType({ workoutType }: StatusPacket): WorkoutType {
   return WORKOUT_TYPE_BY_MONITOR_TYPE[workoutType] ?? 'justRow';
 }
 
-/** The monitor reports rates of up to 170 for the first stroke after a pause. */
+/** The monitor reports 0 for the first stroke of a piece or interval, and up to 170 after a pause. */
 export function filterStrokeRate(rate: number | undefined): number | null {
-  return rate !== undefined && rate <= MAX_STROKE_RATE ? rate : null;
+  return rate !== undefined && rate > 0 && rate <= MAX_STROKE_RATE ? rate : null;
 }
 
 export function isStrokeData(packet: EventPacket): packet is StrokeDataPacket {
