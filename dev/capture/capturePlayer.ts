@@ -6,7 +6,7 @@ import { decodeHex } from '@/utils/hex';
 
 export const CAPTURED_MONITOR: MonitorIdentity = { id: 'captured-pm5', name: 'PM5 capture' };
 
-export interface CapturePlayer extends BluetoothAdapter {
+interface CapturePlayer extends BluetoothAdapter {
   /** Delivers every event and then drops the link. `wait` lets real or virtual time pass. */
   play(wait: (durationMs: number) => Promise<unknown>): Promise<void>;
 }

@@ -8,7 +8,7 @@ export type PositionAxis = keyof Position;
 export const START_POSITION: Position = { t: 0, distanceM: 0 };
 
 /** `rate` and `hr` apply from the previous sample to this one. Null is an unknown value. */
-export interface TimelineSample extends Position {
+interface TimelineSample extends Position {
   rate: number | null;
   hr: number | null;
 }
