@@ -18,6 +18,10 @@ test.each([
   ['1.30.00', 5400],
   ['13000', 5400],
   ['10:00:00', 36_000],
+  ['30.', 1800],
+  ['30 min', 1800],
+  ['90s', 90],
+  ['1 h 30 min', 5400],
 ])('reads %j as %d s', (text, value) => {
   expect(parseDuration(text, RANGE)).toEqual({ value });
 });
@@ -26,9 +30,13 @@ test('reads two digits as seconds where minutes exceed the range', () => {
   expect(parseDuration('90', { minimum: 0, maximum: 595 })).toEqual({ value: 90 });
 });
 
-test.each(['1.5', '2,5', '120'])('reports %j as ambiguous', (text) => {
+test('does not read an empty field as 0 s', () => {
+  expect(parseDuration('', { minimum: 0, maximum: 595 }).value).toBeUndefined();
+});
+
+test.each(['1.5', '2,5', '120'])('gives an example for the ambiguous %j', (text) => {
   expect(parseDuration(text, RANGE).error).toBe(
-    'That could mean more than one time. For 1:30, type 1.30.',
+    'Enter a time from 0:20 to 10:00:00. For 1:30, type 1.30.',
   );
 });
 

@@ -29,7 +29,9 @@ test.each(['', '0:59', '5:00.1', '2:60', '95', '-2:00', '2:00.55', 'fast'])(
 );
 
 test.each(['2.5', '2,5', '2:5'])('reports %j as ambiguous', (text) => {
-  expect(parsePace(text).error).toBe('That could mean more than one pace. For 2:05, type 2.05.');
+  expect(parsePace(text).error).toBe(
+    'Enter a pace from 1:00 to 5:00 per 500 m. For 2:05, type 2.05.',
+  );
 });
 
 test('reads every allowed pace with any separator', () => {

@@ -6,6 +6,7 @@ import { describeFailure } from '@/components/connect/connectionProblems';
 import { MonitorSearch } from '@/components/connect/MonitorSearch';
 import { PairingSteps } from '@/components/connect/PairingSteps';
 import { RememberedMonitor } from '@/components/connect/RememberedMonitor';
+import { EndWorkoutDialog, isWorkoutInProgress } from '@/components/live/EndWorkoutDialog';
 import { navigateBack } from '@/components/shell/navigateBack';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -16,12 +17,17 @@ import { useRuntime } from '@/lib/hooks/useRuntime';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { useMonitorStore } from '@/stores/monitorStore';
+import type { MonitorIdentity } from '@/types/monitor';
+
+/** The monitor to connect to, or a request to forget the current one. */
+type MonitorChange = MonitorIdentity | 'forget';
 
 export function ConnectScreen(): ReactElement {
-  const { monitor, settings } = useRuntime();
+  const { monitor, recorder, settings } = useRuntime();
   const { isWide, isLandscape, isTablet } = useWindowLayout();
   const failure = useMonitorStore((state) => state.failure);
   const [isFirstRun] = useState(() => !settings.getState().hasCompletedFirstRun);
+  const [unconfirmedChange, setUnconfirmedChange] = useState<MonitorChange | null>(null);
   const hasTwoColumns = isWide && isLandscape;
 
   const leaveScreen = useCallback(() => {
@@ -44,6 +50,25 @@ export function ConnectScreen(): ReactElement {
     }, [isFirstRun, leaveScreen, monitor]),
   );
 
+  function applyChange(change: MonitorChange): void {
+    setUnconfirmedChange(null);
+    // The live workout would otherwise wait for a reconnection that is never attempted.
+    void recorder.stopWorkout();
+    if (change === 'forget') {
+      monitor.forgetMonitor();
+      void monitor.startScan();
+    } else {
+      void monitor.connect(change);
+    }
+  }
+
+  function requestChange(change: MonitorChange): void {
+    const isReconnection = change !== 'forget' && change.id === settings.getState().lastMonitorId;
+    if (isReconnection) void monitor.connect(change);
+    else if (isWorkoutInProgress(recorder)) setUnconfirmedChange(change);
+    else applyChange(change);
+  }
+
   return (
     <Screen header={<ScreenHeader hasBackButton={!isFirstRun} />}>
       <ScrollContent
@@ -57,8 +82,8 @@ export function ConnectScreen(): ReactElement {
         </View>
         <View className={mergeClasses('gap-4', hasTwoColumns ? 'flex-1' : !isTablet && 'grow')}>
           {failure !== null && <Notice tone="destructive" {...describeFailure(failure)} />}
-          <RememberedMonitor />
-          <MonitorSearch onSelect={(selected) => void monitor.connect(selected)} />
+          <RememberedMonitor onForget={() => requestChange('forget')} />
+          <MonitorSearch onSelect={requestChange} />
           {isFirstRun && (
             <Button
               variant="link"
@@ -70,6 +95,14 @@ export function ConnectScreen(): ReactElement {
           )}
         </View>
       </ScrollContent>
+      {unconfirmedChange !== null && (
+        <EndWorkoutDialog
+          message="What you’ve rowed so far is saved, then its monitor is disconnected."
+          confirmLabel="Save and disconnect"
+          onConfirm={() => applyChange(unconfirmedChange)}
+          onCancel={() => setUnconfirmedChange(null)}
+        />
+      )}
     </Screen>
   );
 }

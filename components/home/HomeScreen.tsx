@@ -1,7 +1,8 @@
 import { Redirect } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { MonitorCard } from '@/components/home/MonitorCard';
 import { SavedPlanList } from '@/components/home/SavedPlanList';
@@ -26,20 +27,33 @@ interface OpenSheet {
 export function HomeScreen(): ReactElement {
   const hasCompletedFirstRun = useSettingsStore((settings) => settings.hasCompletedFirstRun);
   const defaultTargetPace = useSettingsStore((settings) => settings.defaultTargetPace);
-  const { isWide, isLandscape } = useWindowLayout();
+  const { isWide, isLandscape, isTablet } = useWindowLayout();
   const { draft, updateDraft, loadPlan } = usePlanDraft();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   if (!hasCompletedFirstRun) return <Redirect href="/connect" />;
 
   const hasTwoColumns = isWide && isLandscape;
-  const columnClasses = mergeClasses('gap-3', hasTwoColumns && 'flex-1');
+  const columnClasses = mergeClasses(isTablet ? 'gap-5' : 'gap-3', hasTwoColumns && 'flex-1');
   const openSavedPlan = (plan: WorkoutPlan): void => setSheet({ kind: 'savedPlan', plan });
   const openFavorite = (plan: WorkoutPlan): void => setSheet({ kind: 'favorite', plan });
   const closeSheet = (): void => setSheet(null);
 
+  function adjustPlan(plan: WorkoutPlan): void {
+    loadPlan(plan);
+    closeSheet();
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <Screen header={<ScreenHeader />}>
-      <ScrollContent className={mergeClasses(hasTwoColumns && 'max-w-[1000px] flex-row gap-4')}>
+      <ScrollContent
+        ref={scrollRef}
+        className={mergeClasses(
+          hasTwoColumns && 'max-w-[1180px] flex-row gap-4',
+          isTablet && 'gap-5 p-6',
+        )}
+      >
         <View className={columnClasses}>
           <MonitorCard />
           <StartWorkoutButton
@@ -59,10 +73,7 @@ export function HomeScreen(): ReactElement {
       {sheet?.kind === 'savedPlan' && (
         <SavedPlanSheet
           plan={sheet.plan}
-          onAdjust={() => {
-            loadPlan(sheet.plan);
-            closeSheet();
-          }}
+          onAdjust={() => adjustPlan(sheet.plan)}
           onEditFavorite={() => openFavorite(sheet.plan)}
           onClose={closeSheet}
         />

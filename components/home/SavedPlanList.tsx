@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { ListSection } from '@/components/ui/list-section';
 import { Text } from '@/components/ui/text';
-import { formatPlanDetails, formatPlanLabel } from '@/lib/plans/describePlan';
+import { formatDistinctPlanLabel, formatPlanDetails } from '@/lib/plans/describePlan';
 import { getPlanKey } from '@/lib/plans/savedPlans';
 import { useSavedPlansStore } from '@/stores/savedPlansStore';
 import type { WorkoutPlan } from '@/types/plan';
@@ -28,7 +28,7 @@ export function SavedPlanList({ onSelect, hasEmptyHint }: SavedPlanListProps): R
           {recents.map((plan) => (
             <Chip
               key={getPlanKey(plan)}
-              label={formatPlanLabel(plan)}
+              label={formatDistinctPlanLabel(plan, recents)}
               onPress={() => onSelect(plan)}
               className="max-w-full"
             />

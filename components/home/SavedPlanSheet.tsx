@@ -1,13 +1,13 @@
+import { useIsFocused } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { PlanOverview } from '@/components/home/PlanOverview';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { SendToMonitorButton } from '@/components/workout-builder/SendToMonitorButton';
-import { useIsSendingWorkout } from '@/lib/hooks/useSendWorkout';
 import { findFavorite } from '@/lib/plans/savedPlans';
 import { useSavedPlansStore } from '@/stores/savedPlansStore';
 import type { WorkoutPlan } from '@/types/plan';
@@ -26,10 +26,14 @@ export function SavedPlanSheet({
   onClose,
 }: SavedPlanSheetProps): ReactElement {
   const favorite = useSavedPlansStore(({ favorites }) => findFavorite(favorites, plan));
-  // The send button reports a refusal, so it stays mounted until the monitor has answered.
-  const isSending = useIsSendingWorkout();
+  const isScreenFocused = useIsFocused();
+  // Otherwise the sheet would reappear after the workout.
+  useEffect(() => {
+    if (!isScreenFocused) onClose();
+  }, [isScreenFocused, onClose]);
+
   return (
-    <Sheet title={favorite?.name ?? 'Row it again'} onClose={isSending ? () => undefined : onClose}>
+    <Sheet title={favorite?.name ?? 'Row it again'} onClose={onClose}>
       <PlanOverview plan={plan} />
       <View className="flex-row flex-wrap gap-3">
         <Button
@@ -50,7 +54,7 @@ export function SavedPlanSheet({
           className="grow"
         />
       </View>
-      <SendToMonitorButton plan={plan} onNavigate={onClose} />
+      <SendToMonitorButton plan={plan} />
     </Sheet>
   );
 }

@@ -29,7 +29,7 @@ export function LiveStatRow({
   hasDivider = true,
 }: LiveStatRowProps): ReactElement {
   const { colors } = useTheme();
-  const { panelWidth, scale } = useLiveLayout();
+  const { panelWidth, scale, spacingScale } = useLiveLayout();
   const isStale = useLiveWorkout().reconnectDeadlineAt !== null;
   const columnWidth = (panelWidth / stats.length) * COLUMN_FILL_FRACTION;
   const figureSize = Math.min(
@@ -43,7 +43,7 @@ export function LiveStatRow({
   return (
     <View
       className={mergeClasses('flex-row border-border', hasDivider && 'border-t')}
-      style={{ paddingVertical: VERTICAL_PADDING * scale }}
+      style={{ paddingVertical: VERTICAL_PADDING * spacingScale }}
     >
       {stats.map(({ value, label, color = 'foreground' }, index) => (
         <View

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 
 import { LiveWorkoutContext } from '@/components/live/useLiveWorkout';
 import { useRuntime } from '@/lib/hooks/useRuntime';
+import type { RecorderState } from '@/types/live';
 
 interface LiveWorkoutProviderProps {
   /** Rendered when the screen opens without a live workout. */
@@ -20,11 +21,12 @@ export function LiveWorkoutProvider({
 
   useFocusEffect(
     useCallback(() => {
-      setWorkout(store.getState().liveWorkout);
-      return store.subscribe(({ liveWorkout }) => {
+      function updateWorkout({ liveWorkout }: RecorderState): void {
         // The final values stay on screen during the transition to the Summary.
         if (liveWorkout !== null) setWorkout(liveWorkout);
-      });
+      }
+      updateWorkout(store.getState());
+      return store.subscribe(updateWorkout);
     }, [store]),
   );
 

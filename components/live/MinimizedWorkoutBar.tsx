@@ -10,6 +10,8 @@ import { formatLiveStatus, formatLiveTitle } from '@/components/live/liveText';
 import { Icon } from '@/components/ui/icon';
 import { Stat } from '@/components/ui/stat';
 import { isBehindTarget } from '@/lib/analysis/paceBoat';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { GUTTER } from '@/lib/theme/tokens';
 import { useLiveWorkoutStore } from '@/stores/liveWorkoutStore';
 import type { LiveWorkout } from '@/types/live';
@@ -26,6 +28,7 @@ function formatBarStatus(workout: LiveWorkout): string {
 /** Sits above the tabs while a workout is live, and leads back to it. */
 export function MinimizedWorkoutBar(): ReactElement | null {
   const insets = useSafeAreaInsets();
+  const { isNarrow, isWide } = useWindowLayout();
   const areTabsVisible = useIsFocused();
   const workout = useLiveWorkoutStore(({ liveWorkout }) => (areTabsVisible ? liveWorkout : null));
   if (workout === null) return null;
@@ -40,7 +43,10 @@ export function MinimizedWorkoutBar(): ReactElement | null {
         role="button"
         aria-label={`Return to your row. ${status}. ${statsText}`}
         onPress={() => router.navigate('/live')}
-        className="flex-row items-center gap-3 bg-primary/10 py-2 active:opacity-70"
+        className={mergeClasses(
+          'flex-row items-center bg-primary/10 py-2 active:opacity-70',
+          isWide ? 'gap-8' : 'gap-3',
+        )}
         style={{ paddingLeft: insets.left + GUTTER, paddingRight: insets.right + GUTTER }}
       >
         <View className="flex-1">
@@ -61,7 +67,7 @@ export function MinimizedWorkoutBar(): ReactElement | null {
             valueClassName={color === 'pace-behind' ? 'text-pace-behind' : undefined}
           />
         ))}
-        <Icon icon={ChevronUp} color="accent" />
+        {!isNarrow && <Icon icon={ChevronUp} color="accent" />}
       </Pressable>
     </View>
   );

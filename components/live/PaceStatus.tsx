@@ -29,8 +29,8 @@ export function PaceStatus(): ReactElement | null {
 
   const differenceS = getTargetDifferenceS(workout);
   if (differenceS === null) return null;
-  const label = formatPaceDifference(differenceS);
-  if (differenceS > 0) return <StatusPill icon={ArrowDown} label={label} color="pace-behind" />;
-  if (differenceS < 0) return <StatusPill icon={ArrowUp} label={label} />;
-  return <StatusPill icon={Check} label={label} />;
+  // The figure above is the latest stroke, so the difference says which strokes it describes.
+  const texts = { label: formatPaceDifference(differenceS), detail: 'last 3 strokes' };
+  if (differenceS > 0) return <StatusPill icon={ArrowDown} color="pace-behind" {...texts} />;
+  return <StatusPill icon={differenceS < 0 ? ArrowUp : Check} {...texts} />;
 }

@@ -17,7 +17,7 @@ interface PagerProps {
   renderPage: (index: number) => ReactElement;
 }
 
-/** Window-wide pages. Only the selected page is mounted, and its neighbour during a swipe. */
+/** Window-wide pages. Only the selected page is mounted, and its neighbour while it slides. */
 export function Pager({
   pageCount,
   selectedIndex,
@@ -26,19 +26,18 @@ export function Pager({
 }: PagerProps): ReactElement {
   const { width } = useWindowDimensions();
   const position = useSharedValue(selectedIndex);
-  const [partlyVisibleIndexes, setPartlyVisibleIndexes] = useState<number[]>([]);
+  const [visibleIndexes, setVisibleIndexes] = useState([selectedIndex]);
 
   useEffect(() => {
-    // A page that is not yet in view replaces the current one without sliding.
-    const isInView = Math.abs(position.get() - selectedIndex) < 1;
-    position.set(isInView ? withTiming(selectedIndex, SNAP_ANIMATION) : selectedIndex);
+    // A distant page replaces the current one without sliding through those in between.
+    const isAdjacent = Math.abs(position.get() - selectedIndex) < 2;
+    position.set(isAdjacent ? withTiming(selectedIndex, SNAP_ANIMATION) : selectedIndex);
   }, [position, selectedIndex]);
 
   useAnimatedReaction(
-    () => (Number.isInteger(position.get()) ? null : Math.floor(position.get())),
-    (leftIndex, previousLeftIndex) => {
-      if (leftIndex === previousLeftIndex) return;
-      scheduleOnRN(setPartlyVisibleIndexes, leftIndex === null ? [] : [leftIndex, leftIndex + 1]);
+    () => [Math.floor(position.get()), Math.ceil(position.get())],
+    (indexes, previousIndexes) => {
+      if (indexes.join() !== previousIndexes?.join()) scheduleOnRN(setVisibleIndexes, indexes);
     },
   );
 
@@ -60,7 +59,7 @@ export function Pager({
     });
 
   const mountedIndexes = Array.from({ length: pageCount }, (_, index) => index).filter(
-    (index) => index === selectedIndex || partlyVisibleIndexes.includes(index),
+    (index) => index === selectedIndex || visibleIndexes.includes(index),
   );
   return (
     <GestureDetector gesture={swipe}>

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MAX_LIVE_FONT_SCALE } from '@/components/live/LiveCaption';
+import { LiveCaption, MAX_LIVE_FONT_SCALE } from '@/components/live/LiveCaption';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
@@ -18,14 +18,23 @@ const BACKGROUND_CLASSES = {
 interface StatusPillProps {
   icon: LucideIcon;
   label: string;
+  /** Set smaller after `label`. */
+  detail?: string;
   color?: keyof typeof BACKGROUND_CLASSES;
 }
 
-export function StatusPill({ icon, label, color = 'foreground' }: StatusPillProps): ReactElement {
+export function StatusPill({
+  icon,
+  label,
+  detail,
+  color = 'foreground',
+}: StatusPillProps): ReactElement {
   const { colors } = useTheme();
   const { isTablet } = useWindowLayout();
   return (
     <View
+      accessible
+      aria-label={detail === undefined ? label : `${label}, ${detail}`}
       className={mergeClasses(
         'max-w-full flex-row items-center gap-1.5 rounded-full',
         isTablet ? 'px-6 py-2.5' : 'px-4 py-1.5',
@@ -43,6 +52,7 @@ export function StatusPill({ icon, label, color = 'foreground' }: StatusPillProp
       >
         {label}
       </Text>
+      {detail !== undefined && <LiveCaption className="shrink pl-0.5">{detail}</LiveCaption>}
     </View>
   );
 }

@@ -38,24 +38,28 @@ export function getSplitColor(workout: LiveWorkout): ColorToken {
   return isBehindTarget(workout) ? 'pace-behind' : 'foreground';
 }
 
-/** Seconds by which the smoothed pace is slower than the target. Null when either is missing. */
-export function getTargetDifferenceS({
-  smoothedPace,
-  piece,
-  opponent,
-}: LiveWorkout): number | null {
-  const paceBoat = locatePaceBoat(piece, opponent);
-  return paceBoat === null || smoothedPace === null
-    ? null
-    : getPaceDifferenceS(smoothedPace, paceBoat.pace);
+/** Seconds by which `pace` is slower than the target. Null when either is missing. */
+export function getTargetDifferenceS(
+  workout: LiveWorkout,
+  pace = workout.smoothedPace,
+): number | null {
+  const paceBoat = locatePaceBoat(workout.piece, workout.opponent);
+  return paceBoat === null || pace === null ? null : getPaceDifferenceS(pace, paceBoat.pace);
 }
 
-/** When the figure is orange, its label says why, so that colour is not the only signal. */
-export function getSplitStat(workout: LiveWorkout): LiveStat {
+/** Why the split is orange, so that colour is not the only signal. Null when it is not. */
+function describeDeficit(workout: LiveWorkout): string | null {
   const differenceS = getTargetDifferenceS(workout) ?? 0;
+  if (differenceS <= 0) return null;
+  // The colour follows three strokes, so the latest one may already meet the target.
+  const latestDifferenceS = getTargetDifferenceS(workout, workout.pace) ?? 0;
+  return latestDifferenceS > 0 ? formatPaceDifference(differenceS) : 'catching up';
+}
+
+export function getSplitStat(workout: LiveWorkout): LiveStat {
   return {
     value: workout.pace === null ? NO_VALUE : formatDuration(workout.pace),
-    label: differenceS > 0 ? formatPaceDifference(differenceS) : '/500 m',
+    label: describeDeficit(workout) ?? '/500 m',
     longestValue: '10:00',
     color: getSplitColor(workout),
   };

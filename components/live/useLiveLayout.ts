@@ -29,8 +29,10 @@ export interface LiveLayout {
   mainWidth: number;
   /** The stat rows and the footer: the bottom in portrait, the right in landscape. */
   panelWidth: number;
-  /** Multiplies figure sizes and spacing. About 1 on a 390 × 844 phone in portrait. */
+  /** Multiplies figure sizes. About 1 on a 390 × 844 phone in portrait. */
   scale: number;
+  /** Multiplies vertical spacing. It exceeds `scale` where the width limits the figures. */
+  spacingScale: number;
 }
 
 export function useLiveLayout(): LiveLayout {
@@ -49,6 +51,7 @@ export function useLiveLayout(): LiveLayout {
     ? Math.round(contentWidth * LANDSCAPE_PANEL_FRACTION)
     : contentWidth;
   const { fixedHeight, scaledHeight } = PAGE_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
+  const spacingScale = Math.max(MIN_SCALE, (pageHeight - fixedHeight) / scaledHeight);
   const maxScale = Math.min(MAX_SCALE, panelWidth / MIN_PANEL_WIDTH_PER_SCALE);
   return {
     isLandscape,
@@ -56,6 +59,7 @@ export function useLiveLayout(): LiveLayout {
     margins,
     mainWidth: isLandscape ? contentWidth - panelWidth - COLUMN_GAP : contentWidth,
     panelWidth,
-    scale: clamp((pageHeight - fixedHeight) / scaledHeight, MIN_SCALE, maxScale),
+    scale: clamp(spacingScale, MIN_SCALE, maxScale),
+    spacingScale,
   };
 }

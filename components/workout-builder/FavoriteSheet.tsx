@@ -44,13 +44,12 @@ export function FavoriteSheet({ plan, onClose }: FavoriteSheetProps): ReactEleme
         hint={formatPlanDetails(plan)}
         error={isAtLimit ? LIMIT_MESSAGE : null}
         placeholder={formatPlanTitle(plan)}
-        defaultValue={favorite?.name}
+        value={name}
         onChangeText={setName}
         onSubmitEditing={saveFavorite}
         editable={!isAtLimit}
         autoFocus={favorite === undefined}
         maxLength={MAX_NAME_LENGTH}
-        enterKeyHint="done"
       />
       <View className="flex-row gap-3">
         {favorite && <Button variant="destructive" label="Remove" onPress={removeFavorite} />}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
+import { TextInput } from '@/components/ui/text-input';
 import { fitFigureSize, measureFigureWidth } from '@/lib/theme/figureMetrics';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
-import { useTheme } from '@/lib/theme/useTheme';
 
 const MAX_TEXT_LENGTH = 16;
 const MIN_SIDE = 44;
@@ -26,20 +26,15 @@ export function FigureInput({
   className,
   ...props
 }: FigureInputProps): ReactElement {
-  const { colors, scheme } = useTheme();
   const fontSize = fitFigureSize(value, maxWidth - SPARE_WIDTH, maxSize);
   return (
     <TextInput
       value={value}
       inputMode="decimal"
-      enterKeyHint="done"
       selectTextOnFocus
-      disableFullscreenUI
       autoCorrect={false}
       allowFontScaling={false}
       maxLength={MAX_TEXT_LENGTH}
-      keyboardAppearance={scheme}
-      cursorColor={colors.accent}
       className={mergeClasses('rounded-lg p-0 font-figure text-foreground', className)}
       style={{
         fontSize,

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { IntervalSheet } from '@/components/workout-builder/IntervalSheet';
 import { IntervalSummary } from '@/components/workout-builder/IntervalSummary';
 import { INTERVAL_COUNT_FIELD } from '@/lib/plans/fields';
+import { appendInterval } from '@/lib/plans/intervals';
 import type { PlannedInterval } from '@/types/plan';
 
 const MAX_INTERVAL_COUNT = INTERVAL_COUNT_FIELD.range.maximum;
@@ -22,7 +23,7 @@ export function MixedIntervalList({ intervals, onChange }: MixedIntervalListProp
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
 
   function addInterval(): void {
-    onChange([...intervals, intervals[intervals.length - 1]]);
+    onChange(appendInterval(intervals));
     setEditedIndex(intervals.length);
   }
 

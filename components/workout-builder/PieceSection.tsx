@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { StepperField } from '@/components/workout-builder/StepperField';
@@ -41,8 +41,14 @@ export function PieceSection({ type, text, onChangeText }: PieceSectionProps): R
         unit={type === 'distance' ? 'm' : undefined}
         note={type === 'time' && value > MAX_MONITOR_DURATION_S ? DURATION_LIMIT_NOTE : undefined}
       />
-      {/* One line: presets that do not fit wrap out of view. */}
-      <View className="max-h-11 flex-row flex-wrap gap-x-1.5 overflow-hidden">
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-4"
+        contentContainerClassName="grow gap-1.5 px-4"
+      >
         {PRESETS[type].map((preset) => (
           <Chip
             key={preset.value}
@@ -52,7 +58,7 @@ export function PieceSection({ type, text, onChangeText }: PieceSectionProps): R
             className="grow"
           />
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }

@@ -9,7 +9,6 @@ import type { Workout } from '@/types/workout';
 
 interface RaceButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'className'> {
   workout: Workout;
-  onNavigate?: () => void;
 }
 
 /** Renders nothing for a workout that the pace boat cannot replay. */

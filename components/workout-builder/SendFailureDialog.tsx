@@ -29,18 +29,15 @@ interface SendFailureDialogProps {
   reason: SendFailureReason;
   onRetry: () => void;
   onClose: () => void;
-  onNavigate?: () => void;
 }
 
 export function SendFailureDialog({
   reason,
   onRetry,
   onClose,
-  onNavigate,
 }: SendFailureDialogProps): ReactElement {
   function openConnect(): void {
     onClose();
-    onNavigate?.();
     router.navigate('/connect');
   }
 

@@ -7,16 +7,11 @@ import { StartWorkoutButton } from '@/components/workout-builder/StartWorkoutBut
 import { useMonitorStore } from '@/stores/monitorStore';
 import type { WorkoutPlan } from '@/types/plan';
 
-interface SendToMonitorButtonProps {
-  plan: WorkoutPlan | undefined;
-  onNavigate?: () => void;
-}
-
-export function SendToMonitorButton(props: SendToMonitorButtonProps): ReactElement {
+export function SendToMonitorButton({ plan }: { plan: WorkoutPlan | undefined }): ReactElement {
   const isConnected = useMonitorStore((state) => state.status === 'connected');
   return (
     <View className="gap-2">
-      <StartWorkoutButton label="Send to monitor" icon={Send} disabled={!isConnected} {...props} />
+      <StartWorkoutButton label="Send to monitor" icon={Send} disabled={!isConnected} plan={plan} />
       {!isConnected && (
         <Text variant="caption" className="text-center">
           Connect your rower to send a workout.

@@ -8,10 +8,16 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { FigureInput } from '@/components/workout-builder/FigureInput';
 import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { type PlanField, stepValue } from '@/lib/plans/fields';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
-const FIGURE_SIZES = { large: 56, medium: 40, inline: 30 };
+const FIGURE_SIZES = {
+  phone: { large: 56, medium: 40, inline: 30 },
+  tablet: { large: 96, medium: 56, inline: 36 },
+};
+/** Raises the unit to the figure's baseline. */
+const UNIT_OFFSET_EM = 0.15;
 
 interface StepperFieldProps {
   label: string;
@@ -19,7 +25,7 @@ interface StepperFieldProps {
   text: string;
   onChangeText: (text: string) => void;
   /** `inline` shows `label` beside the value. The others leave it to screen readers. */
-  size: keyof typeof FIGURE_SIZES;
+  size: keyof typeof FIGURE_SIZES.phone;
   unit?: string;
   note?: string;
 }
@@ -34,9 +40,11 @@ export function StepperField({
   unit,
   note,
 }: StepperFieldProps): ReactElement {
+  const { isTablet } = useWindowLayout();
   const [isFocused, setIsFocused] = useState(false);
   const valueLayout = useLayoutSize();
   const unitLayout = useLayoutSize();
+  const figureSize = FIGURE_SIZES[isTablet ? 'tablet' : 'phone'][size];
   const { value, error } = field.parse(text);
   const formattedText = value === undefined ? text : field.format(value);
   const visibleError = isFocused ? undefined : error;
@@ -68,7 +76,7 @@ export function StepperField({
           <FigureInput
             aria-label={label}
             value={text}
-            maxSize={FIGURE_SIZES[size]}
+            maxSize={figureSize}
             maxWidth={valueLayout.width > 0 ? valueLayout.width - unitLayout.width : Infinity}
             onChangeText={onChangeText}
             onFocus={() => setIsFocused(true)}
@@ -81,7 +89,11 @@ export function StepperField({
               visibleError && 'text-destructive',
             )}
           />
-          <View onLayout={unitLayout.onLayout} className="justify-end pb-1.5">
+          <View
+            onLayout={unitLayout.onLayout}
+            className="justify-end"
+            style={{ paddingBottom: figureSize * UNIT_OFFSET_EM }}
+          >
             <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {unit}
             </Text>

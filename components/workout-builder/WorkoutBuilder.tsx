@@ -9,6 +9,7 @@ import { IntervalsSection } from '@/components/workout-builder/IntervalsSection'
 import { PieceSection } from '@/components/workout-builder/PieceSection';
 import { SendToMonitorButton } from '@/components/workout-builder/SendToMonitorButton';
 import { TargetPaceSection } from '@/components/workout-builder/TargetPaceSection';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { PlanDraft } from '@/lib/plans/draft';
 import { parsePlanDraft } from '@/lib/plans/parseDraft';
 import type { WorkoutPlan } from '@/types/plan';
@@ -28,11 +29,12 @@ export function WorkoutBuilder({
   onChange,
   onEditFavorite,
 }: WorkoutBuilderProps): ReactElement {
+  const { isTablet } = useWindowLayout();
   const { type } = draft;
   const plan = parsePlanDraft(draft);
   const hasSharedTargetPace = type !== 'intervals' || !draft.isMixed;
   return (
-    <Card className="gap-2.5">
+    <Card className={isTablet ? 'gap-6 py-5' : 'gap-2.5'}>
       <CardHeading title="Set a workout">
         <FavoriteButton plan={plan} onPress={onEditFavorite} />
       </CardHeading>

@@ -48,6 +48,13 @@ export function formatPlanDetails(plan: WorkoutPlan): string {
   ]);
 }
 
+/** `formatPlanLabel`, or `formatPlanDetails` if that label appears twice among `plans`. */
+export function formatDistinctPlanLabel(plan: WorkoutPlan, plans: readonly WorkoutPlan[]): string {
+  const label = formatPlanLabel(plan);
+  const matchCount = plans.filter((candidate) => formatPlanLabel(candidate) === label).length;
+  return matchCount > 1 ? formatPlanDetails(plan) : label;
+}
+
 function formatResultAtPace(plan: WorkoutPlan, pace: number): string | null {
   if (plan.type === 'justRow') return null;
   const { type, targetValue } = plan.type === 'intervals' ? plan.intervals[0] : plan;

@@ -27,5 +27,7 @@ test('limits a rest to the maximum of the monitor', () => {
 });
 
 test.each(['', '1', '51', '2.5'])('names the allowed range for an interval count of %j', (text) => {
-  expect(INTERVAL_COUNT_FIELD.parse(text).error).toBe('Enter from 2 to 50 intervals.');
+  expect(INTERVAL_COUNT_FIELD.parse(text).error).toBe(
+    'Enter repeats from 2 to 50, as a whole number.',
+  );
 });

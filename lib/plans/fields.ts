@@ -4,8 +4,9 @@ import { formatDuration, formatInteger, formatPace } from '@/utils/format';
 import { clamp } from '@/utils/math';
 import { parseDistance } from '@/utils/parseDistance';
 import { parseDuration } from '@/utils/parseDuration';
-import { isInRange, normalizeInput, type ParseResult, type ValueRange } from '@/utils/parseInput';
+import type { ParseResult, ValueRange } from '@/utils/parseInput';
 import { parsePace, TARGET_PACE_RANGE } from '@/utils/parsePace';
+import { parseWholeNumber } from '@/utils/parseWholeNumber';
 
 /** The rules of one typed value of a plan. */
 export interface PlanField {
@@ -70,13 +71,7 @@ export const INTERVAL_COUNT_FIELD: PlanField = {
   range: INTERVAL_COUNT_RANGE,
   defaultValue: 4,
   steps: [[0, 1]],
-  parse(text) {
-    const value = Number(/^\d+$/.exec(normalizeInput(text))?.[0]);
-    const { minimum, maximum } = INTERVAL_COUNT_RANGE;
-    return isInRange(value, INTERVAL_COUNT_RANGE)
-      ? { value }
-      : { error: `Enter from ${minimum} to ${maximum} intervals.` };
-  },
+  parse: (text) => parseWholeNumber(text, INTERVAL_COUNT_RANGE, 'repeats'),
   format: formatInteger,
 };
 

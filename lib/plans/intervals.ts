@@ -7,6 +7,15 @@ export function removeFinalRest(intervals: readonly PlannedInterval[]): PlannedI
   );
 }
 
+/** Repeats the last interval. If `removeFinalRest` took its rest, it gets the one before it. */
+export function appendInterval(intervals: readonly PlannedInterval[]): PlannedInterval[] {
+  const earlierIntervals = intervals.slice(0, -1);
+  const last = intervals[intervals.length - 1];
+  const restDurationS = last.restDurationS || (earlierIntervals.at(-1)?.restDurationS ?? 0);
+  const repeatedInterval = { ...last, restDurationS };
+  return [...earlierIntervals, repeatedInterval, repeatedInterval];
+}
+
 /** True for two or more identical intervals. The rest after the last one is not compared. */
 export function areIntervalsEqual(intervals: readonly PlannedInterval[]): boolean {
   const [first] = intervals;

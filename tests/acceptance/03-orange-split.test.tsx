@@ -1,16 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 
+import { fillField, pressControl } from '@/tests/fixtures/app';
+import { launchHome, pressAndWaitForSend } from '@/tests/fixtures/home';
 import { BEHIND_STYLE, getSplitFigure, NORMAL_STYLE } from '@/tests/fixtures/live';
-import {
-  launchConnectedApp,
-  rowStrokes,
-  setSimulator,
-  startWorkout,
-} from '@/tests/fixtures/rowing';
+import { rowStrokes, setSimulator } from '@/tests/fixtures/rowing';
 
 async function rowAgainstTwoMinuteTarget(fixedPace) {
-  const app = await launchConnectedApp({ simulator: { fixedPace } });
-  await startWorkout(app, { type: 'distance', targetValue: 2000, targetPace: 120 });
+  const app = await launchHome({ simulator: { fixedPace, startsAutomatically: true } });
+  await pressControl('Use a target pace', 'switch');
+  await fillField('Target pace', '2:00');
+  await pressAndWaitForSend('Send to monitor');
   await rowStrokes(app, 5);
   return app;
 }

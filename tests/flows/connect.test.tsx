@@ -5,11 +5,13 @@ import {
   createTestServices,
   forceQuitApp,
   launchApp,
+  openRoute,
   pressControl,
   relaunchApp,
   waitForIdle,
 } from '@/tests/fixtures/app';
-import { launchConnectedApp, setSimulator } from '@/tests/fixtures/rowing';
+import { rowWorkout } from '@/tests/fixtures/live';
+import { getLiveWorkout, launchConnectedApp, setSimulator } from '@/tests/fixtures/rowing';
 
 const FIRST_RUN = { hasCompletedFirstRun: false };
 
@@ -41,6 +43,20 @@ describe('first run', () => {
     await pressControl('History', 'tab');
 
     expect(screen).toHavePathname('/history');
+  });
+
+  test('leads from Live to Row Home when the monitor was already mid-row', async () => {
+    const app = await launchApp({ settings: FIRST_RUN });
+    app.services.bluetooth.monitor.startRowing();
+    app.services.bluetooth.monitor.advance(30);
+    await pressControl('Find my monitor');
+    await pressControl('PM5 430123456');
+    await advanceTime(3000);
+    await waitForIdle();
+
+    await pressControl('Minimise');
+
+    expect(screen).toHavePathname('/');
   });
 
   test('is not repeated after "Not now"', async () => {
@@ -123,4 +139,31 @@ test('does not reconnect to a forgotten monitor after a relaunch', async () => {
   await relaunchApp(app);
 
   expect(screen.getByText('No rower connected')).toBeOnTheScreen();
+});
+
+describe('during a workout', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await rowWorkout();
+    await pressControl('Minimise');
+    await openRoute('/connect');
+    await advanceTime(3000);
+  });
+
+  test('saves the workout at once when the monitor is forgotten', async () => {
+    const { id } = getLiveWorkout(app);
+
+    await pressControl('Forget');
+    await pressControl('Save and disconnect');
+
+    expect(screen).toHavePathname(`/workout/${id}`);
+  });
+
+  test('asks before connecting to another monitor', async () => {
+    await pressControl(/Weak signal/);
+    await pressControl('Keep rowing');
+
+    expect(getLiveWorkout(app)).toMatchObject({ phase: 'rowing', reconnectDeadlineAt: null });
+  });
 });

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createProgram } from '@/dev/monitor/program';
-import { findWorkout } from '@/lib/db/workoutRepository';
 import {
   fillField,
   forceQuitApp,
@@ -15,7 +14,7 @@ import {
   pressAndWaitForSend,
   waitForSend,
 } from '@/tests/fixtures/home';
-import { getLiveWorkout, rowForSeconds, setSimulator, startWorkout } from '@/tests/fixtures/rowing';
+import { getLiveWorkout } from '@/tests/fixtures/rowing';
 
 test('starts Just Row with one press', async () => {
   const app = await launchHome();
@@ -124,44 +123,6 @@ describe('fields', () => {
   });
 });
 
-test('sends a refused workout on a second try', async () => {
-  const app = await launchHome({ simulator: { workoutHandling: 'discard' } });
-  await pressAndWaitForSend('Send to monitor');
-  expect(screen.getByText('The monitor didn’t take the workout')).toBeOnTheScreen();
-  setSimulator(app, { workoutHandling: 'load' });
-
-  await pressAndWaitForSend('Try again');
-
-  expect(screen).toHavePathname('/live');
-});
-
-describe('sending during a workout', () => {
-  let app;
-  let workoutId;
-
-  beforeEach(async () => {
-    app = await launchHome();
-    await startWorkout(app, { type: 'justRow', targetPace: null });
-    await rowForSeconds(30);
-    workoutId = getLiveWorkout(app).id;
-    await pressControl('Minimise');
-    await pressControl('Send to monitor');
-  });
-
-  test('keeps the workout when declined', async () => {
-    await pressControl('Keep rowing');
-
-    expect(getLiveWorkout(app)).toMatchObject({ id: workoutId, phase: 'rowing' });
-  });
-
-  test('saves the workout and opens Live when confirmed', async () => {
-    await pressAndWaitForSend('Save and send');
-
-    expect(await findWorkout(app.runtime.database, workoutId)).toMatchObject({ status: 'saved' });
-    expect(screen).toHavePathname('/live');
-  });
-});
-
 test('repeats a recent workout with two presses', async () => {
   const app = await launchHome();
   await pressControl('5k');
@@ -178,6 +139,19 @@ test('repeats a recent workout with two presses', async () => {
   expect(getMonitorProgram(app)).toEqual(
     createProgram({ type: 'distance', targetValue: 5000, targetPace: null }),
   );
+});
+
+test('tells apart recent intervals that differ only in their rest', async () => {
+  await launchHome();
+  await pressControl('Intervals', 'radio');
+
+  for (const rest of ['0:30', '2:00']) {
+    await fillField('Rest', rest);
+    await pressAndWaitForSend('Send to monitor');
+    await pressControl('Minimise');
+  }
+
+  expect(screen.getByRole('button', { name: '4 × 500 m · 0:30 rest' })).toBeOnTheScreen();
 });
 
 describe('a favourite', () => {

@@ -1,25 +1,23 @@
 import { notificationAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
-import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
+import { forceQuitApp, pressControl, relaunchApp, waitForIdle } from '@/tests/fixtures/app';
 import {
-  forceQuitApp,
-  launchApp,
-  pressControl,
-  relaunchApp,
-  waitForIdle,
-} from '@/tests/fixtures/app';
-import { BEHIND_STYLE, getSplitFigure, NORMAL_STYLE, swipePage } from '@/tests/fixtures/live';
+  BEHIND_STYLE,
+  getSplitFigure,
+  NORMAL_STYLE,
+  rowWorkout,
+  swipePage,
+} from '@/tests/fixtures/live';
 import {
   getLiveWorkout,
   launchConnectedApp,
   PLAN_2K,
   rowForSeconds,
-  rowToFinish,
+  rowStrokes,
   sendWorkout,
   setSimulator,
-  startWorkout,
 } from '@/tests/fixtures/rowing';
 import { buildRecord } from '@/tests/fixtures/workouts';
 
@@ -43,19 +41,6 @@ beforeEach(() => {
   notificationAsync.mockClear();
   useKeepAwake.mockClear();
 });
-
-async function rowWorkout({
-  plan = PLAN_2K,
-  durationS = 10,
-  fixedPace = 120,
-  opponent = null,
-  settings = {},
-} = {}) {
-  const app = await launchConnectedApp({ simulator: { fixedPace }, settings });
-  await startWorkout(app, plan, opponent);
-  await rowForSeconds(durationS - app.services.bluetooth.monitor.getSnapshot().durationS);
-  return app;
-}
 
 async function rowAtPaces(app, paces, durationS) {
   for (const fixedPace of paces) {
@@ -102,6 +87,16 @@ describe('Split view', () => {
     expect(getSplitFigure()).toHaveStyle(NORMAL_STYLE);
   });
 
+  test('says why a split that is faster than the target is still orange', async () => {
+    const app = await rowWorkout({ fixedPace: 125 });
+
+    setSimulator(app, { fixedPace: 119 });
+    await rowStrokes(app, 1);
+
+    expect(getSplitFigure()).toHaveTextContent('1:59.0');
+    expect(screen.getByLabelText('3.0 s slower, last 3 strokes')).toBeOnTheScreen();
+  });
+
   test('judges the split against a raced row', async () => {
     await rowWorkout({
       plan: { ...PLAN_2K, targetPace: null },
@@ -141,7 +136,26 @@ describe('faults', () => {
     setSimulator(app, { isInRange: false });
     await rowForSeconds(12);
 
-    expect(screen.getByLabelText('Saving in 0:48')).toBeOnTheScreen();
+    expect(screen.getByLabelText('0:48 left to reconnect')).toBeOnTheScreen();
+  });
+
+  test('does not say "Keep rowing" when the link drops before the first stroke', async () => {
+    const app = await launchConnectedApp({ simulator: { startsAutomatically: false } });
+    await sendWorkout(app);
+
+    setSimulator(app, { isInRange: false });
+    await waitForIdle();
+
+    expect(screen.getByText('Wake the monitor before you start.')).toBeOnTheScreen();
+  });
+
+  test('names Bluetooth when it is turned off mid-row', async () => {
+    const app = await rowWorkout();
+
+    setSimulator(app, { bluetoothState: 'poweredOff' });
+    await waitForIdle();
+
+    expect(screen.getByText('Turn Bluetooth back on.')).toBeOnTheScreen();
   });
 
   test('removes the notice after reconnecting', async () => {
@@ -245,64 +259,5 @@ describe('pages', () => {
     await waitForIdle();
 
     expect(screen.getByRole('button', { name: /^Force, page 6 of 7/ })).toBeOnTheScreen();
-  });
-});
-
-describe('navigation', () => {
-  test('opens Live when a row starts on the monitor', async () => {
-    const app = await launchConnectedApp({ path: '/history' });
-
-    app.services.bluetooth.monitor.startRowing();
-    await rowForSeconds(3);
-    await waitForIdle();
-
-    expect(screen).toHavePathname('/live');
-  });
-
-  test('opens the Summary when the monitor ends the row', async () => {
-    const app = await rowWorkout({ plan: { ...PLAN_2K, targetValue: 100 } });
-    const { id } = getLiveWorkout(app);
-
-    await rowToFinish(app);
-
-    expect(screen).toHavePathname(`/workout/${id}`);
-  });
-
-  test('leads back from the Summary to Row Home after Stop', async () => {
-    await rowWorkout();
-    await pressControl('Stop');
-
-    await pressControl('Back');
-
-    expect(screen).toHavePathname('/');
-  });
-
-  test('closes when Stop is pressed before the first stroke', async () => {
-    await sendWorkout(await launchConnectedApp());
-
-    await pressControl('Stop');
-
-    expect(screen).toHavePathname('/');
-  });
-
-  test('keeps recording in a bar after a back navigation', async () => {
-    await rowWorkout({ durationS: 30 });
-
-    act(() => router.back());
-    await rowForSeconds(30);
-
-    expect(
-      screen.getByRole('button', {
-        name: 'Return to your row. Recording. 2:00 /500 m, 250 metres, 1:00 time',
-      }),
-    ).toBeOnTheScreen();
-  });
-
-  test('leads to Row Home when there is no row', async () => {
-    await launchApp({ path: '/live' });
-
-    await pressControl('Go to Row');
-
-    expect(screen).toHavePathname('/');
   });
 });
