@@ -34,7 +34,7 @@ export interface GoogleAccount {
   signIn(): Promise<GoogleUser | null>;
   signOut(): Promise<void>;
   /** Resolves to null when an interactive sign-in is required. Calls must not overlap. */
-  getAccessToken(): Promise<string | null>;
+  getAccessToken(): Promise<{ email: string; accessToken: string } | null>;
   /** Makes the next `getAccessToken` request a new token. */
   clearAccessToken(accessToken: string): Promise<void>;
 }
@@ -47,17 +47,22 @@ export interface ListedCloudFile extends CloudFile {
   id: string;
 }
 
-/** One flat directory of text files on either provider. Methods reject with a `SyncError`. */
-export interface CloudFileStore extends Pick<
-  SyncDestination,
-  'name' | 'shortName' | 'connect' | 'disconnect'
-> {
-  /** False for iCloud, where App Store guideline 5.1.3 prohibits health data. */
-  allowsHealthData: boolean;
+/** One flat directory of text files in one account. Methods reject with a `SyncError`. */
+export interface CloudDirectory {
   listFiles(): Promise<ListedCloudFile[]>;
   readFile(fileId: string): Promise<string>;
   /** Creates the file or replaces its content. */
   writeFile(fileName: string, content: string): Promise<void>;
   /** Resolves if the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
+}
+
+/** iCloud or Google Drive. */
+export interface CloudFileStore extends Pick<
+  SyncDestination,
+  'name' | 'shortName' | 'connect' | 'disconnect'
+> {
+  /** False for iCloud, where App Store guideline 5.1.3 prohibits health data. */
+  allowsHealthData: boolean;
+  getDirectory(accountId: string): CloudDirectory;
 }

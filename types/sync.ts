@@ -28,7 +28,7 @@ export interface RemoteCopy {
 /** What is kept of a deleted workout, which is enough to recognise its remote copies. */
 export type WorkoutIdentity = Pick<
   Workout,
-  'id' | 'endedAt' | 'utcOffsetMinutes' | 'distanceM' | 'durationS'
+  'id' | 'source' | 'startedAt' | 'endedAt' | 'utcOffsetMinutes' | 'distanceM' | 'durationS'
 >;
 
 export interface SendContext {

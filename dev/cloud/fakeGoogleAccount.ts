@@ -43,7 +43,8 @@ export function createFakeGoogleAccount(
       isRequestingToken = true;
       await Promise.resolve();
       isRequestingToken = false;
-      return entries.get(SIGNED_IN_KEY) === undefined ? null : getCachedToken();
+      if (entries.get(SIGNED_IN_KEY) === undefined) return null;
+      return { email: USER.email, accessToken: getCachedToken() };
     },
 
     async clearAccessToken(accessToken) {

@@ -4,7 +4,7 @@ import type { FakeApi, FakeRequest, FakeResponse } from '@/dev/sync/fakeApi';
 import type { Fetch, FetchOptions, FetchResponse, NetworkMonitor } from '@/types/network';
 import type { DestinationId } from '@/types/sync';
 
-/** With `loseResponse` the service handles the request; with the others it never receives it. */
+/** `loseResponse` fails a write after the service has applied it. The others fail every request before. */
 export type NetworkFault = 'fail' | 'hang' | 'loseResponse' | 'captivePortal' | 'redirect';
 
 interface FakeNetworkState {
@@ -54,6 +54,7 @@ async function deliverRequest(
     case 'hang':
       return new Promise(() => undefined);
     case 'loseResponse':
+      if (request.method === 'GET') return api.handleRequest(request);
       await api.handleRequest(request);
       throw new TypeError('The network connection was lost');
     case 'captivePortal':

@@ -4,6 +4,8 @@ import type { WorkoutIdentity } from '@/types/sync';
 
 const IDENTITY_COLUMNS = [
   'id',
+  'source',
+  'startedAt',
   'endedAt',
   'utcOffsetMinutes',
   'distanceM',

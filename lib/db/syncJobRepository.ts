@@ -24,9 +24,6 @@ type JobRow = Omit<SyncJob, 'isBacklog' | 'needsUpdate'> & {
   needsUpdate: number;
 };
 
-type NewJob = Pick<SyncJob, 'workoutId' | 'destination' | 'accountId' | 'state'> &
-  Partial<Pick<SyncJob, 'remoteId' | 'isBacklog'>>;
-
 async function selectJobs(
   reader: SqlReader,
   clauses: string,
@@ -67,6 +64,10 @@ export function listWorkoutJobs(reader: SqlReader, workoutId: string): Promise<S
   ]);
 }
 
+export function listJobsInEveryAccount(reader: SqlReader, workoutId: string): Promise<SyncJob[]> {
+  return selectJobs(reader, 'WHERE workoutId = ?', [workoutId]);
+}
+
 /** The workout's confirmed copies in every account. */
 export function listRemoteCopies(reader: SqlReader, workoutId: string): Promise<RemoteCopy[]> {
   return reader.getAllAsync<RemoteCopy>(
@@ -89,15 +90,16 @@ export function listDueJobs(
   );
 }
 
-/** Does nothing if the workout already has a job in that account. */
-export async function insertJob(
+/** Records a copy that already exists. Does nothing if the workout has a job in that account. */
+export async function insertSentJob(
   transaction: SqlConnection,
-  { workoutId, destination, accountId, state, remoteId = null, isBacklog = false }: NewJob,
+  workoutId: string,
+  { destination, accountId, remoteId }: RemoteCopy,
 ): Promise<void> {
   await transaction.runAsync(
-    `INSERT INTO syncJobs (workoutId, destination, accountId, state, remoteId, isBacklog)
-     VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING`,
-    [workoutId, destination, accountId, state, remoteId, Number(isBacklog)],
+    `INSERT INTO syncJobs (workoutId, destination, accountId, state, remoteId)
+     VALUES (?, ?, ?, 'sent', ?) ON CONFLICT DO NOTHING`,
+    [workoutId, destination, accountId, remoteId],
   );
 }
 

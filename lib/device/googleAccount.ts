@@ -20,8 +20,10 @@ export function createGoogleAccount(): GoogleAccount {
     },
 
     async getAccessToken() {
-      const { type } = await GoogleSignin.signInSilently();
-      return type === 'success' ? (await GoogleSignin.getTokens()).accessToken : null;
+      const { data } = await GoogleSignin.signInSilently();
+      if (data === null) return null;
+      const { accessToken } = await GoogleSignin.getTokens();
+      return { email: data.user.email, accessToken };
     },
 
     async clearAccessToken(accessToken) {

@@ -8,7 +8,7 @@ import {
   buildTwoIntervalRecord,
   recordArbitrary,
 } from '@/tests/fixtures/exportRecords';
-import { buildRecord } from '@/tests/fixtures/workouts';
+import { buildRecord, buildStroke } from '@/tests/fixtures/workouts';
 
 /** Parses the encoded file with CRC and length checks on. */
 function encodeAndParse(record) {
@@ -118,6 +118,26 @@ test('adds a pause to the elapsed time of its lap', async () => {
   const fit = await encodeAndParse(buildPausedRecord());
 
   expect(fit.laps.map((lap) => lap.total_elapsed_time)).toEqual([120, 210, 120, 120]);
+});
+
+describe('after a mid-row connection', () => {
+  const strokes = [buildStroke({ t: 470, distanceM: 1960, isAfterGap: true })];
+
+  test("places strokes at the monitor's time and invents none", async () => {
+    const fit = await encodeAndParse({ ...buildRecord(), strokes });
+
+    expect(listPositions(fit)).toEqual([
+      [0, 0],
+      [470, 1960],
+      [480, 2000],
+    ]);
+  });
+
+  test('omits the stroke count', async () => {
+    const fit = await encodeAndParse({ ...buildRecord(), strokes });
+
+    expect(fit.sessions[0]).not.toHaveProperty('total_cycles');
+  });
 });
 
 test('samples the ends of the splits when there are no strokes', async () => {

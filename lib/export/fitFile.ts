@@ -1,5 +1,6 @@
 import { FitWriter } from '@markw65/fit-file-writer';
 
+import { hasEveryStroke } from '@/lib/analysis/hasEveryStroke';
 import { PACE_DISTANCE_M } from '@/lib/analysis/pace';
 import { buildFitLaps, type FitLap } from '@/lib/export/fitLaps';
 import { buildFitSamples, type FitSample } from '@/lib/export/fitSamples';
@@ -73,6 +74,7 @@ function writeLap(writer: FitWriter, startTime: number, lap: FitLap, index: numb
  */
 export function encodeFitFile(record: WorkoutRecord): Uint8Array<ArrayBuffer> {
   const { workout, strokes } = record;
+  const workStrokeCount = strokes.filter((stroke) => !stroke.isRest).length;
   const timeline = buildWorkoutTimeline(record);
   const laps = buildFitLaps(record, timeline.pauses);
   const samples = buildFitSamples(record, timeline, laps);
@@ -101,7 +103,7 @@ export function encodeFitFile(record: WorkoutRecord): Uint8Array<ArrayBuffer> {
     total_moving_time: toFitDuration(workout.durationS),
     total_distance: toFitDistance(workout.distanceM),
     total_calories: toFitUint16(workout.calories),
-    total_cycles: strokes.filter((stroke) => !stroke.isRest).length || undefined,
+    total_cycles: hasEveryStroke(record) ? workStrokeCount : undefined,
     avg_speed: toFitSpeed(workout.distanceM, workout.durationS),
     avg_cadence: toFitUint8(workout.avgRate),
     avg_power: toFitUint16(workout.avgWatts),

@@ -65,7 +65,7 @@ async function runRestore(
     throw new SyncError('reconnect', 'Destination cloud is not connected');
   const readHeartRate = createHeartRateReader(healthStore);
   const context = { database, workoutWriter, readHeartRate, cloudAccountId: connection.accountId };
-  await restoreFiles(cloudFileStore, context, observer);
+  await restoreFiles(cloudFileStore.getDirectory(connection.accountId), context, observer);
 }
 
 export function createBackupRestorer(dependencies: RestorerDependencies): BackupRestorer {
@@ -82,7 +82,7 @@ export function createBackupRestorer(dependencies: RestorerDependencies): Backup
     );
   }
 
-  async function start(): Promise<void> {
+  async function startRestore(): Promise<void> {
     const { status } = store.getState();
     if (status === 'running') return;
     if (status === 'idle' || status === 'completed') addedFileIds.clear();
@@ -102,22 +102,22 @@ export function createBackupRestorer(dependencies: RestorerDependencies): Backup
     }
   }
 
-  function dispose(): void {
+  function abortRun(): void {
     latestRun?.abort();
     latestRun = null;
   }
 
   return {
     store,
-    start,
-    dispose,
+    start: startRestore,
+    dispose: abortRun,
     cancel() {
       if (store.getState().status !== 'running') return;
       latestRun?.abort();
       store.setState({ status: 'cancelled' });
     },
     reset() {
-      dispose();
+      abortRun();
       store.setState(INITIAL_PROGRESS);
     },
   };

@@ -1,10 +1,12 @@
 import { findDeletedWorkout } from '@/lib/db/deletedWorkoutRepository';
+import { insertSentJob } from '@/lib/db/syncJobRepository';
 import { findWorkoutRecord } from '@/lib/db/workoutRecords';
 import { findWorkout } from '@/lib/db/workoutRepository';
 import type { WorkoutWriter } from '@/lib/db/workoutWriter';
-import { decodeBackup, MAX_BACKUP_SIZE_BYTES } from '@/lib/export/backupFile';
+import { type Backup, decodeBackup, MAX_BACKUP_SIZE_BYTES } from '@/lib/export/backupFile';
 import { type HeartRateReader, isMissingHeartRate } from '@/lib/restore/heartRateReader';
-import { restoreRemoteCopies } from '@/lib/sync/restoreRemoteCopies';
+import { mergeDuplicates } from '@/lib/restore/mergeDuplicates';
+import { findLocalMatch, getMatchKey } from '@/lib/sync/findLocalMatch';
 import type { CloudFile } from '@/types/cloud';
 import type { Database } from '@/types/database';
 import type { FileSkipReason } from '@/types/restore';
@@ -21,6 +23,8 @@ export interface RestoreContext {
 export type FileOutcome =
   { type: 'added' | 'existing'; workout: Workout } | { type: 'skipped'; reason: FileSkipReason };
 
+const DELETED_OUTCOME: FileOutcome = { type: 'skipped', reason: 'deleted' };
+
 /** Health data can reach a new phone later than the backups do, so each restore looks again. */
 async function completeHeartRate(context: RestoreContext, workout: Workout): Promise<Workout> {
   if (!isMissingHeartRate(workout)) return workout;
@@ -31,16 +35,26 @@ async function completeHeartRate(context: RestoreContext, workout: Workout): Pro
   return completedRecord.workout;
 }
 
-/** Resolves to null when this device has never held the workout. */
+function getCloudCopy({ cloudAccountId }: RestoreContext, file: CloudFile): RemoteCopy {
+  return { destination: 'cloud', accountId: cloudAccountId, remoteId: file.name };
+}
+
+/** Resolves to null when this device has never held a workout with `workoutId`. */
 async function findKnownOutcome(
   context: RestoreContext,
+  file: CloudFile,
   workoutId: string,
 ): Promise<FileOutcome | null> {
-  const workout = await findWorkout(context.database, workoutId);
-  if (workout !== null)
-    return { type: 'existing', workout: await completeHeartRate(context, workout) };
-  const isDeleted = (await findDeletedWorkout(context.database, workoutId)) !== null;
-  return isDeleted ? { type: 'skipped', reason: 'deleted' } : null;
+  const { database } = context;
+  const workout = await findWorkout(database, workoutId);
+  if (workout === null)
+    return (await findDeletedWorkout(database, workoutId)) ? DELETED_OUTCOME : null;
+
+  // Another phone wrote the backup of a workout that this one imported, and a deletion must remove it.
+  await database.runTransaction((transaction) =>
+    insertSentJob(transaction, workoutId, getCloudCopy(context, file)),
+  );
+  return { type: 'existing', workout: await completeHeartRate(context, workout) };
 }
 
 /** Decides by the file's name and size alone. Resolves to null when its content is needed. */
@@ -49,9 +63,36 @@ export async function findOutcomeWithoutDownload(
   file: CloudFile,
   workoutId: string,
 ): Promise<FileOutcome | null> {
-  const outcome = await findKnownOutcome(context, workoutId);
-  if (outcome !== null) return outcome;
-  return file.sizeBytes > MAX_BACKUP_SIZE_BYTES ? { type: 'skipped', reason: 'oversized' } : null;
+  if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return { type: 'skipped', reason: 'oversized' };
+  return findKnownOutcome(context, file, workoutId);
+}
+
+async function saveBackup(
+  context: RestoreContext,
+  file: CloudFile,
+  backup: Backup,
+): Promise<FileOutcome> {
+  const { id, source } = backup.record.workout;
+  const key = getMatchKey(backup.record.workout);
+  const logbookCopy = backup.remoteCopies.find(({ destination }) => destination === 'logbook');
+  const match = await context.database.readSnapshot((reader) =>
+    findLocalMatch(reader, { id, source, key, logbookCopy }),
+  );
+  if (match.type === 'deleted') return DELETED_OUTCOME;
+  const duplicate =
+    match.type === 'existing' && match.workout.source !== source ? match.workout : null;
+
+  const record = await context.readHeartRate(backup.record);
+  await context.workoutWriter.saveWorkout(record, {
+    needsSyncJobs: false,
+    async writeRelated(transaction) {
+      for (const copy of [getCloudCopy(context, file), ...backup.remoteCopies]) {
+        await insertSentJob(transaction, id, copy);
+      }
+      if (duplicate !== null) await mergeDuplicates(transaction, record.workout, duplicate);
+    },
+  });
+  return { type: duplicate === null ? 'added' : 'existing', workout: record.workout };
 }
 
 export async function restoreFileContent(
@@ -63,20 +104,6 @@ export async function restoreFileContent(
   if (typeof backup === 'string') return { type: 'skipped', reason: backup };
 
   // A conflict copy, such as "<id> 2.json", holds a workout that its name does not identify.
-  const workoutId = backup.record.workout.id;
-  const knownOutcome = await findKnownOutcome(context, workoutId);
-  if (knownOutcome !== null) return knownOutcome;
-
-  const record = await context.readHeartRate(backup.record);
-  const cloudCopy: RemoteCopy = {
-    destination: 'cloud',
-    accountId: context.cloudAccountId,
-    remoteId: file.name,
-  };
-  await context.workoutWriter.saveWorkout(record, {
-    needsSyncJobs: false,
-    writeRelated: (transaction) =>
-      restoreRemoteCopies(transaction, workoutId, [...backup.remoteCopies, cloudCopy]),
-  });
-  return { type: 'added', workout: record.workout };
+  const knownOutcome = await findKnownOutcome(context, file, backup.record.workout.id);
+  return knownOutcome ?? saveBackup(context, file, backup);
 }

@@ -6,7 +6,7 @@ import {
   restoreFileContent,
 } from '@/lib/restore/restoreFile';
 import { SyncError } from '@/lib/sync/syncError';
-import type { CloudFileStore, ListedCloudFile } from '@/types/cloud';
+import type { CloudDirectory, ListedCloudFile } from '@/types/cloud';
 
 const PARALLEL_DOWNLOAD_COUNT = 6;
 
@@ -21,11 +21,11 @@ export interface RestoreObserver {
  * service is failing as a whole: a full batch failed, or the files can no longer be listed.
  */
 async function downloadFiles(
-  fileStore: CloudFileStore,
+  directory: CloudDirectory,
   files: ListedCloudFile[],
 ): Promise<(string | null)[]> {
   const contents = await Promise.all(
-    files.map((file) => fileStore.readFile(file.id).catch(() => null)),
+    files.map((file) => directory.readFile(file.id).catch(() => null)),
   );
   const failureCount = contents.filter((content) => content === null).length;
   if (failureCount === PARALLEL_DOWNLOAD_COUNT) {
@@ -34,17 +34,17 @@ async function downloadFiles(
       `Every download of a batch failed, failureCount = ${failureCount}`,
     );
   }
-  if (failureCount > 0) await fileStore.listFiles();
+  if (failureCount > 0) await directory.listFiles();
   return contents;
 }
 
-/** Restores each backup in `fileStore` whose workout this device does not hold. */
+/** Restores each backup in `directory` whose workout this device does not hold. */
 export async function restoreFiles(
-  fileStore: CloudFileStore,
+  directory: CloudDirectory,
   context: RestoreContext,
   { signal, onListed, onProcessed }: RestoreObserver,
 ): Promise<void> {
-  const backups = (await fileStore.listFiles()).flatMap((file) => {
+  const backups = (await directory.listFiles()).flatMap((file) => {
     const workoutId = parseBackupFileName(file.name);
     return workoutId === null ? [] : [{ file, workoutId }];
   });
@@ -60,7 +60,7 @@ export async function restoreFiles(
 
   while (neededFiles.length > 0 && !signal.aborted) {
     const files = neededFiles.splice(0, PARALLEL_DOWNLOAD_COUNT);
-    const contents = await downloadFiles(fileStore, files);
+    const contents = await downloadFiles(directory, files);
     for (const [index, content] of contents.entries()) {
       if (signal.aborted) return;
       const outcome: FileOutcome =

@@ -22,6 +22,14 @@ describe('sendRequest', () => {
     expect(fetch.mock.lastCall[1]).toMatchObject({ redirect: 'manual', credentials: 'omit' });
   });
 
+  test("bypasses the platform's HTTP cache", () => {
+    const fetch = createHangingFetch();
+
+    sendRequest(fetch, REQUEST);
+
+    expect(fetch.mock.lastCall[1].headers['Cache-Control']).toBe('no-cache, no-store');
+  });
+
   test('aborts after 30 s with a retry error', async () => {
     const fetch = createHangingFetch();
     const outcome = sendRequest(fetch, REQUEST).catch((error) => error);

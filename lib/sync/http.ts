@@ -39,6 +39,8 @@ async function fetchResponse(
     method,
     headers: {
       ...headers,
+      // Both platforms keep an HTTP cache on disk, which must hold no token and no stale listing.
+      'Cache-Control': 'no-cache, no-store',
       ...(body && { 'Content-Type': body.contentType }),
       ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
     },

@@ -117,6 +117,30 @@ describe('another account', () => {
     expect([...fixture.logbook.copies.keys()]).toEqual(['account-1/first', 'account-2/first']);
   });
 
+  test('defers a note edit until the first account is back', async () => {
+    const fixture = await createQueueFixture();
+    await fixture.saveWorkout({ id: 'first' });
+    await connectAccount(fixture, 'account-2');
+    await fixture.sync.updateNote('first', 'Felt strong');
+
+    await connectAccount(fixture, 'account-1');
+    await flushPromises();
+
+    expect(fixture.logbook.copies.get('account-1/first').workout.note).toBe('Felt strong');
+  });
+
+  test('defers a removal until the first account is back', async () => {
+    const fixture = await createQueueFixture();
+    await fixture.saveWorkout({ id: 'first' });
+    await connectAccount(fixture, 'account-2');
+    await fixture.sync.deleteWorkout('first', { removeFromLogbook: true });
+
+    await connectAccount(fixture, 'account-1');
+    await flushPromises();
+
+    expect(fixture.logbook.copies.size).toBe(0);
+  });
+
   test('leaves the first account’s history intact', async () => {
     const fixture = await createQueueFixture();
     await fixture.saveWorkout();

@@ -33,6 +33,8 @@ export const SYNC_MIGRATION = `
 
   CREATE TABLE deletedWorkouts (
     id TEXT PRIMARY KEY,
+    source TEXT NOT NULL,
+    startedAt INTEGER NOT NULL,
     endedAt INTEGER NOT NULL,
     utcOffsetMinutes INTEGER NOT NULL,
     distanceM REAL NOT NULL,

@@ -131,6 +131,18 @@ describe('strokes', () => {
     expect(convertFields(INTERVAL_FIELDS, INTERVAL_STROKES.slice(0, 2)).strokes).toEqual([]);
   });
 
+  test.each([
+    ['left over from the previous piece', 0, { t: 900, d: 3600 }],
+    ['at zero', 2, { t: 0, d: 0 }],
+    ['far ahead', 2, { t: 900, d: 250 }],
+  ])('are unaffected by one sample %s', (_, index, outlier) => {
+    const samples = [25, 50, 75, 100, 25, 50, 75, 100].map((t) => ({ t, d: 4 * t }));
+
+    const { strokes } = convertFields(INTERVAL_FIELDS, samples.toSpliced(index, 0, outlier));
+
+    expect(strokes).toEqual(convertFields(INTERVAL_FIELDS, samples).strokes);
+  });
+
   test('mark a jump in distance as a gap', () => {
     const { strokes } = convertFields({}, [
       { t: 25, d: 100 },
@@ -138,6 +150,19 @@ describe('strokes', () => {
     ]);
 
     expect(strokes.map(({ isAfterGap }) => isAfterGap)).toEqual([false, true]);
+  });
+
+  test.each([
+    ['JustRow', [0, 0, 1]],
+    ['FixedDistanceSplits', [0, 0, 0]],
+  ])('of a %s with a 6.3 s break have the segments %j', (workoutType, expected) => {
+    const { strokes } = convertFields({ workout_type: workoutType }, [
+      { t: 25, d: 100 },
+      { t: 50, d: 200 },
+      { t: 113, d: 350 },
+    ]);
+
+    expect(strokes.map(({ segmentIndex }) => segmentIndex)).toEqual(expected);
   });
 
   test('provide the splits that a result lacks', () => {

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { getAveragePace, getAverageWatts } from '@/lib/analysis/pace';
 import { deriveSplits } from '@/lib/analysis/splits';
-import { parseResultDate } from '@/lib/sync/destinations/logbook/resultKey';
+import { hasTimeOfDay, parseResultDate } from '@/lib/sync/destinations/logbook/resultKey';
 import { convertPlan } from '@/lib/sync/import/convertPlan';
 import { convertStrokes } from '@/lib/sync/import/convertStrokes';
 import type { LogbookResult, LogbookSplit } from '@/lib/sync/import/resultSchema';
@@ -26,8 +26,8 @@ function convertTimes(result: LogbookResult, deviceTimeZone: string): WorkoutTim
   const timestamp = wallClock - utcOffsetMinutes * millisecondsInMinute;
   const elapsedMs = Math.round((result.time + result.rest_time) * 100);
 
-  // `date` is the end, but midnight stands for an unknown time, and the day before would be wrong.
-  const startedAt = result.date.endsWith('00:00:00') ? timestamp : timestamp - elapsedMs;
+  // `date` is the end, but a workout without a time of day must not start on the day before.
+  const startedAt = hasTimeOfDay(result.date) ? timestamp - elapsedMs : timestamp;
   return { startedAt, endedAt: startedAt + elapsedMs, timeZone, utcOffsetMinutes };
 }
 

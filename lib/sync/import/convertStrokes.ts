@@ -5,6 +5,8 @@ import type { Split, Stroke, Workout } from '@/types/workout';
 
 // A piece's distance is in whole metres, and a stroke's is not.
 const DISTANCE_TOLERANCE_M = 1;
+// The monitor stops the clock of a Just Row this long after the last stroke.
+const CLOCK_STOP_DELAY_S = 6;
 
 /** An interval, or a whole continuous workout. */
 interface Piece extends Pick<Split, 'index' | 'distanceM' | 'durationS'> {
@@ -13,6 +15,24 @@ interface Piece extends Pick<Split, 'index' | 'distanceM' | 'durationS'> {
 }
 
 type UnindexedStroke = Omit<Stroke, 'index'>;
+
+type Position = Pick<LogbookStroke, 't' | 'd'>;
+
+const START: Position = { t: 0, d: 0 };
+
+function isInOrder(earlier: Position, later: Position): boolean {
+  return earlier.t <= later.t && earlier.d <= later.d;
+}
+
+/** Left in, one such sample would pass for the start of an interval or hide those after it. */
+function removeOutliers(samples: LogbookStroke[]): LogbookStroke[] {
+  return samples.filter((sample, index) => {
+    const previous = samples[index - 1] ?? START;
+    const next = samples[index + 1];
+    if (next === undefined || !isInOrder(previous, next)) return true;
+    return isInOrder(previous, sample) && isInOrder(sample, next);
+  });
+}
 
 function groupByInterval(samples: LogbookStroke[]): LogbookStroke[][] {
   const groups: LogbookStroke[][] = [];
@@ -47,15 +67,16 @@ function convertSample(sample: LogbookStroke, piece: Piece, isAfterGap: boolean)
     isRest,
     restElapsedS: isRest ? Math.max(0, elapsedS - workTimeS) : 0,
     restDistanceM: isRest ? Math.max(0, distanceM - workDistanceM) : 0,
+    pausedS: 0,
     isAfterGap,
   };
 }
 
 function convertPiece(samples: LogbookStroke[], piece: Piece): UnindexedStroke[] {
   const strokes: UnindexedStroke[] = [];
-  let previous = { t: 0, d: 0 };
+  let previous = START;
   for (const sample of samples) {
-    if (sample.t < previous.t || sample.d < previous.d) continue;
+    if (!isInOrder(previous, sample)) continue;
     strokes.push(
       convertSample(sample, piece, (sample.d - previous.d) / 10 > MAX_STROKE_DISTANCE_M),
     );
@@ -79,12 +100,22 @@ function convertIntervals(samples: LogbookStroke[], splits: readonly Split[]): U
   });
 }
 
+/** A result does not say where the clock stopped, and a best effort must not span that point. */
+function segmentAtPauses(strokes: UnindexedStroke[]): UnindexedStroke[] {
+  let segmentIndex = 0;
+  return strokes.map((stroke, index) => {
+    if (index > 0 && stroke.t - strokes[index - 1].t > CLOCK_STOP_DELAY_S) segmentIndex += 1;
+    return { ...stroke, segmentIndex };
+  });
+}
+
 function convertContinuous(
   samples: LogbookStroke[],
-  { distanceM, durationS }: Workout,
+  { type, distanceM, durationS }: Workout,
 ): UnindexedStroke[] {
   const piece = { index: 0, distanceM, durationS, startTimeS: 0, startDistanceM: 0 };
-  return convertPiece(samples, piece).filter(({ isRest }) => !isRest);
+  const strokes = convertPiece(samples, piece).filter(({ isRest }) => !isRest);
+  return type === 'justRow' ? segmentAtPauses(strokes) : strokes;
 }
 
 /** Converts the items of a strokes response, dropping those that are invalid or out of order. */
@@ -93,7 +124,7 @@ export function convertStrokes(
   workout: Workout,
   splits: readonly Split[],
 ): Stroke[] {
-  const samples = items.flatMap((item) => strokeSchema.safeParse(item).data ?? []);
+  const samples = removeOutliers(items.flatMap((item) => strokeSchema.safeParse(item).data ?? []));
   const strokes =
     workout.type === 'intervals'
       ? convertIntervals(samples, splits)

@@ -1,14 +1,15 @@
 import { getAveragePace } from '@/lib/analysis/pace';
-import { insertJob } from '@/lib/db/syncJobRepository';
+import { insertSentJob } from '@/lib/db/syncJobRepository';
 import type { WorkoutWriter } from '@/lib/db/workoutWriter';
 import type { LogbookRequester } from '@/lib/sync/destinations/logbook/logbookClient';
 import { listResultStrokes } from '@/lib/sync/destinations/logbook/resultRequests';
-import { convertResult } from '@/lib/sync/import/convertResult';
-import { findLocalMatch } from '@/lib/sync/import/findLocalMatch';
+import { findLocalMatch } from '@/lib/sync/findLocalMatch';
+import { convertResult, getImportedWorkoutId } from '@/lib/sync/import/convertResult';
 import { type LogbookResult, resultSchema } from '@/lib/sync/import/resultSchema';
 import type { Database } from '@/types/database';
 import type { SkipReason } from '@/types/logbookImport';
 import type { RemoteCopy } from '@/types/sync';
+import type { Workout, WorkoutRecord } from '@/types/workout';
 
 const ROW_ERG_TYPES = ['rower', 'slides', 'dynamic'];
 // Far faster than any record. A mistyped manual entry would otherwise take every personal best.
@@ -31,34 +32,60 @@ function findSkipReason({ type, distance, time }: LogbookResult): SkipReason | n
   return getAveragePace(distance, time / 10) < MIN_PLAUSIBLE_PACE ? 'malformed' : null;
 }
 
+async function fetchRecord(context: ImportContext, result: LogbookResult): Promise<WorkoutRecord> {
+  const strokeItems = result.stroke_data
+    ? await listResultStrokes(context.request, String(result.id))
+    : [];
+  return convertResult(result, strokeItems, context.deviceTimeZone);
+}
+
+/** An imported workout comes back from iCloud without the heart rate that its result still has. */
+async function completeHeartRate(
+  context: ImportContext,
+  result: LogbookResult,
+  workout: Workout,
+): Promise<void> {
+  if (workout.source !== 'imported' || workout.avgHr !== null || !result.heart_rate?.average)
+    return;
+  const record = await fetchRecord(context, result);
+  const { avgHr, maxHr } = record.workout;
+  await context.workoutWriter.amendWorkout({ ...record, workout: { ...workout, avgHr, maxHr } });
+}
+
 /** Saves one item of a results page, unless it is known or unusable. Resolves to null if cancelled. */
 export async function importResult(
   context: ImportContext,
   item: unknown,
 ): Promise<ImportOutcome | null> {
-  const { database, workoutWriter, request, accountId, deviceTimeZone, signal } = context;
+  const { database, workoutWriter, accountId, signal } = context;
   const result = resultSchema.safeParse(item).data;
   if (result === undefined) return 'malformed';
   const skipReason = findSkipReason(result);
   if (skipReason !== null) return skipReason;
 
-  const copy: RemoteCopy = { destination: 'logbook', accountId, remoteId: String(result.id) };
-  const match = await database.readSnapshot((reader) => findLocalMatch(reader, result, copy));
-  if (match.type === 'unlinked') {
+  const id = getImportedWorkoutId(result.id);
+  const logbookCopy: RemoteCopy = {
+    destination: 'logbook',
+    accountId,
+    remoteId: String(result.id),
+  };
+  const match = await database.readSnapshot((reader) =>
+    findLocalMatch(reader, { id, source: 'imported', key: result, logbookCopy }),
+  );
+  if (match.type === 'deleted') return 'deleted';
+  if (match.type === 'existing') {
     await database.runTransaction((transaction) =>
-      insertJob(transaction, { ...copy, workoutId: match.workoutId, state: 'sent' }),
+      insertSentJob(transaction, match.workout.id, logbookCopy),
     );
+    await completeHeartRate(context, result, match.workout);
+    return 'existing';
   }
-  if (match.type !== 'none') return match.type === 'deleted' ? 'deleted' : 'existing';
 
-  const strokeItems = result.stroke_data ? await listResultStrokes(request, copy.remoteId) : [];
+  const record = await fetchRecord(context, result);
   if (signal.aborted) return null;
-
-  const record = convertResult(result, strokeItems, deviceTimeZone);
   await workoutWriter.saveWorkout(record, {
     needsSyncJobs: true,
-    writeRelated: (transaction) =>
-      insertJob(transaction, { ...copy, workoutId: record.workout.id, state: 'sent' }),
+    writeRelated: (transaction) => insertSentJob(transaction, id, logbookCopy),
   });
   return 'added';
 }

@@ -1,13 +1,8 @@
 import { findWorkoutRecord } from '@/lib/db/workoutRecords';
 import { createLogbookImporter } from '@/lib/sync/import/logbookImporter';
 import { listAllWorkouts } from '@/tests/fixtures/database';
-import {
-  createClientFixture,
-  flushPromises,
-  recordRequests,
-  stubResponse,
-  WORKOUT_ID,
-} from '@/tests/fixtures/sync';
+import { recordRequests, stubResponse } from '@/tests/fixtures/fakeApi';
+import { createClientFixture, flushPromises, WORKOUT_ID } from '@/tests/fixtures/sync';
 import { DESTINATION_IDS } from '@/types/sync';
 
 const MANUAL_ENTRY = {

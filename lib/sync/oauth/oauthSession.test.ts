@@ -1,11 +1,6 @@
 import { redirectSystemPath } from '@/app/+native-intent';
-import {
-  createClientFixture,
-  HOUR_MS,
-  MINUTE_MS,
-  recordRequests,
-  stubResponse,
-} from '@/tests/fixtures/sync';
+import { recordRequests, stubResponse } from '@/tests/fixtures/fakeApi';
+import { createClientFixture, HOUR_MS, MINUTE_MS } from '@/tests/fixtures/sync';
 
 const TOKEN_REQUEST = 'POST /oauth/access_token';
 const RESULT_REQUEST = 'POST /api/users/me/results';
@@ -71,7 +66,11 @@ describe('refresh', () => {
 
     await saveWorkout();
 
-    expect(requests.map(({ line }) => line)).toEqual([TOKEN_REQUEST, RESULT_REQUEST]);
+    expect(requests.map(({ line }) => line)).toEqual([
+      TOKEN_REQUEST,
+      'GET /api/users/me/results',
+      RESULT_REQUEST,
+    ]);
   });
 
   test('happens once for concurrent requests', async () => {

@@ -2,7 +2,7 @@ import { findConnection } from '@/lib/db/connectionRepository';
 import { insertDeletedWorkout } from '@/lib/db/deletedWorkoutRepository';
 import { deleteJobsExceptRemovals } from '@/lib/db/syncJobBulkWrites';
 import { createJobsForFlaggedWorkouts } from '@/lib/db/syncJobCreation';
-import { listRemoteCopies, listWorkoutJobs, updateJob } from '@/lib/db/syncJobRepository';
+import { listJobsInEveryAccount, listRemoteCopies, updateJob } from '@/lib/db/syncJobRepository';
 import { findWorkout, selectWorkouts } from '@/lib/db/workoutRepository';
 import { mayHaveRemoteCopy, requestRemoval, requestUpdate } from '@/lib/sync/queue/jobTransitions';
 import type { SqlConnection } from '@/types/database';
@@ -23,7 +23,7 @@ export async function queueUpdates(
   { workoutId, isBacklog }: Pick<SyncJob, 'workoutId' | 'isBacklog'>,
   destinationIds: readonly DestinationId[],
 ): Promise<void> {
-  for (const job of await listWorkoutJobs(transaction, workoutId)) {
+  for (const job of await listJobsInEveryAccount(transaction, workoutId)) {
     if (destinationIds.includes(job.destination)) {
       await storeJob(transaction, requestUpdate(job, isBacklog));
     }
@@ -55,7 +55,7 @@ export async function recordDeletion(
   const logbookCopy = copies.find(({ destination }) => destination === 'logbook');
   await insertDeletedWorkout(transaction, workout, logbookCopy?.remoteId ?? null);
 
-  for (const job of await listWorkoutJobs(transaction, workoutId)) {
+  for (const job of await listJobsInEveryAccount(transaction, workoutId)) {
     if (destinationIds.includes(job.destination) && mayHaveRemoteCopy(job)) {
       await storeJob(transaction, requestRemoval(job));
     }

@@ -1,5 +1,5 @@
 import { decodeBackup } from '@/lib/export/backupFile';
-import { buildSendContext, createCloudFixture } from '@/tests/fixtures/cloud';
+import { buildSendContext, CLOUD_ACCOUNT_ID, createCloudFixture } from '@/tests/fixtures/cloud';
 import { buildRecord } from '@/tests/fixtures/workouts';
 
 const RECORD = buildRecord({ id: 'w1', note: 'Zürich 🚣\r\n--"quoted"' });
@@ -45,7 +45,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     const { destination, listFiles } = await createCloudFixture(platform);
     await destination.send(RECORD, buildSendContext());
 
-    await destination.remove(await destination.findRemoteId(RECORD.workout));
+    await destination.remove(await destination.findRemoteId(RECORD.workout), CLOUD_ACCOUNT_ID);
 
     expect(listFiles()).toEqual([]);
   });
@@ -53,7 +53,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   test('counts a missing file as removed', async () => {
     const { destination } = await createCloudFixture(platform);
 
-    await expect(destination.remove('w1.json')).resolves.toBeUndefined();
+    await expect(destination.remove('w1.json', CLOUD_ACCOUNT_ID)).resolves.toBeUndefined();
   });
 
   test('keeps the files on a disconnection', async () => {
@@ -74,4 +74,28 @@ test('omits every heart rate from an iCloud backup', async () => {
   expect(decodeBackup(listFiles()[0].content).record).toEqual(
     buildRecord({ id: 'w2', heartRateSource: 'strap' }),
   );
+});
+
+test("omits HealthKit's id from an iCloud backup", async () => {
+  const { destination, listFiles } = await createCloudFixture('ios');
+  const healthCopy = {
+    destination: 'health',
+    accountId: 'appleHealth',
+    remoteId: 'HEALTHKIT-UUID',
+  };
+
+  await destination.send(RECORD, buildSendContext({ remoteCopies: [healthCopy] }));
+
+  expect(decodeBackup(listFiles()[0].content).remoteCopies).toEqual([
+    { ...healthCopy, remoteId: 'w1' },
+  ]);
+});
+
+test("writes nothing to a Google account other than the job's", async () => {
+  const { destination, listFiles } = await createCloudFixture('android');
+
+  const result = destination.send(RECORD, buildSendContext({ accountId: 'other@example.com' }));
+
+  await expect(result).rejects.toMatchObject({ kind: 'reconnect' });
+  expect(listFiles()).toEqual([]);
 });

@@ -1,14 +1,21 @@
-import { encodeBackup, getBackupFileName } from '@/lib/export/backupFile';
+import { type Backup, encodeBackup, getBackupFileName } from '@/lib/export/backupFile';
 import type { CloudFileStore } from '@/types/cloud';
 import type { SendContext, SyncDestination } from '@/types/sync';
 import type { WorkoutRecord } from '@/types/workout';
 
 /** `heartRateSource` stays, which tells a restore that there is heart rate to read back. */
-function omitHeartRate({ workout, splits, strokes }: WorkoutRecord): WorkoutRecord {
+function omitHealthData({ record, remoteCopies }: Backup): Backup {
+  const { workout, splits, strokes } = record;
   return {
-    workout: { ...workout, avgHr: null, maxHr: null },
-    splits: splits.map((split) => ({ ...split, avgHr: null })),
-    strokes: strokes.map((stroke) => ({ ...stroke, hr: null })),
+    record: {
+      workout: { ...workout, avgHr: null, maxHr: null },
+      splits: splits.map((split) => ({ ...split, avgHr: null })),
+      strokes: strokes.map((stroke) => ({ ...stroke, hr: null })),
+    },
+    // A restore needs to know that Apple Health holds the workout, but not HealthKit's id for it.
+    remoteCopies: remoteCopies.map((copy) =>
+      copy.destination === 'health' ? { ...copy, remoteId: workout.id } : copy,
+    ),
   };
 }
 
@@ -17,10 +24,11 @@ export function createCloudDestination(fileStore: CloudFileStore): SyncDestinati
   function writeBackup(
     fileName: string,
     record: WorkoutRecord,
-    { remoteCopies }: SendContext,
+    { accountId, remoteCopies }: SendContext,
   ): Promise<void> {
-    const permittedRecord = fileStore.allowsHealthData ? record : omitHeartRate(record);
-    return fileStore.writeFile(fileName, encodeBackup({ record: permittedRecord, remoteCopies }));
+    const backup = { record, remoteCopies };
+    const content = encodeBackup(fileStore.allowsHealthData ? backup : omitHealthData(backup));
+    return fileStore.getDirectory(accountId).writeFile(fileName, content);
   }
 
   return {
@@ -37,7 +45,7 @@ export function createCloudDestination(fileStore: CloudFileStore): SyncDestinati
       return fileName;
     },
     update: writeBackup,
-    remove: fileStore.deleteFile,
+    remove: (fileName, accountId) => fileStore.getDirectory(accountId).deleteFile(fileName),
     findRemoteId: async (workout) => getBackupFileName(workout.id),
   };
 }

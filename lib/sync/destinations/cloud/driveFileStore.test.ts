@@ -5,67 +5,64 @@ import { createCloudFixture } from '@/tests/fixtures/cloud';
 const createFixture = () => createCloudFixture('android');
 
 test('creates no second file after the response to a create was lost', async () => {
-  const { driveApi, fileStore, listFiles } = await createFixture();
-  const { handleRequest } = driveApi;
-  driveApi.handleRequest = (request) => {
-    const response = handleRequest(request);
-    return request.method === 'POST' ? { status: 504 } : response;
-  };
-  await fileStore.writeFile('a.json', '{}').catch(() => undefined);
+  const { network, directory, listFiles } = await createFixture();
+  network.setFault('cloud', 'loseResponse');
+  await directory.writeFile('a.json', '{}').catch(() => undefined);
+  network.setFault('cloud', null);
 
-  await fileStore.writeFile('a.json', '{}');
+  await directory.writeFile('a.json', '{}');
 
   expect(listFiles()).toHaveLength(1);
 });
 
 test('deletes every file that has the name', async () => {
-  const { cloud, fileStore, listFiles } = await createFixture();
+  const { cloud, directory, listFiles } = await createFixture();
   cloud.putFile({ id: '1', name: 'a.json', content: '' });
   cloud.putFile({ id: '2', name: 'a.json', content: '' });
   cloud.putFile({ id: '3', name: 'b.json', content: '' });
 
-  await fileStore.deleteFile('a.json');
+  await directory.deleteFile('a.json');
 
   expect(listFiles()).toMatchObject([{ id: '3' }]);
 });
 
 test('counts a 404 on delete as removed', async () => {
-  const { driveApi, fileStore } = await createFixture();
+  const { driveApi, directory } = await createFixture();
   jest
     .spyOn(driveApi, 'handleRequest')
     .mockReturnValueOnce({ status: 200, body: { files: [{ id: '1', name: 'a.json' }] } });
 
-  await expect(fileStore.deleteFile('a.json')).resolves.toBeUndefined();
+  await expect(directory.deleteFile('a.json')).resolves.toBeUndefined();
 });
 
 test('escapes a quote in a searched name', async () => {
-  const { fileStore, listFiles } = await createFixture();
-  await fileStore.writeFile("a'b.json", '1');
+  const { directory, listFiles } = await createFixture();
+  await directory.writeFile("a'b.json", '1');
 
-  await fileStore.writeFile("a'b.json", '2');
+  await directory.writeFile("a'b.json", '2');
 
   expect(listFiles()).toMatchObject([{ content: '2' }]);
 });
 
 test('lists files beyond the first page', async () => {
-  const { cloud, fileStore } = await createFixture();
+  const { cloud, directory } = await createFixture();
   for (let index = 0; index < 2001; index += 1)
     cloud.putFile({ name: `${index}.json`, content: '' });
 
-  await expect(fileStore.listFiles()).resolves.toHaveLength(2001);
+  await expect(directory.listFiles()).resolves.toHaveLength(2001);
 });
 
 test('renews an expired token without a new sign-in', async () => {
-  const { cloudProvider, fileStore } = await createFixture();
+  const { cloudProvider, directory } = await createFixture();
   cloudProvider.expireToken();
 
-  await expect(fileStore.listFiles()).resolves.toEqual([]);
+  await expect(directory.listFiles()).resolves.toEqual([]);
 });
 
 test('serializes the token requests of concurrent calls', async () => {
-  const { fileStore } = await createFixture();
+  const { directory } = await createFixture();
 
-  await expect(Promise.all([fileStore.listFiles(), fileStore.listFiles()])).resolves.toEqual([
+  await expect(Promise.all([directory.listFiles(), directory.listFiles()])).resolves.toEqual([
     [],
     [],
   ]);
@@ -81,17 +78,17 @@ test.each([
   [400, 'badRequest', 'rejected'],
   [403, 'storageQuotaExceeded', 'rejected'],
 ])('classifies %d %s as %s', async (status, reason, kind) => {
-  const { driveApi, fileStore } = await createFixture();
+  const { driveApi, directory } = await createFixture();
   driveApi.handleRequest = () => createDriveErrorResponse(status, reason);
 
-  await expect(fileStore.writeFile('a.json', '{}')).rejects.toMatchObject({ kind });
+  await expect(directory.writeFile('a.json', '{}')).rejects.toMatchObject({ kind });
 });
 
 test('says so when the Drive is full', async () => {
-  const { cloud, fileStore } = await createFixture();
+  const { cloud, directory } = await createFixture();
   cloud.controls.setState({ fault: 'full' });
 
-  await expect(fileStore.writeFile('a.json', '{}')).rejects.toMatchObject({
+  await expect(directory.writeFile('a.json', '{}')).rejects.toMatchObject({
     userMessage: expect.stringContaining('Google Drive is full'),
   });
 });
@@ -99,10 +96,10 @@ test('says so when the Drive is full', async () => {
 test.each(['captivePortal', 'redirect'])(
   'does not count the response of a %s as sent',
   async (fault) => {
-    const { network, fileStore } = await createFixture();
+    const { network, directory } = await createFixture();
     network.setFault('cloud', fault);
 
-    await expect(fileStore.writeFile('a.json', '{}')).rejects.toMatchObject({ kind: 'retry' });
+    await expect(directory.writeFile('a.json', '{}')).rejects.toMatchObject({ kind: 'retry' });
   },
 );
 
@@ -113,17 +110,17 @@ test.each([
   ['7', 'NETWORK_ERROR', 'retry'],
   ['10', 'DEVELOPER_ERROR', 'rejected'],
 ])('classifies the token error %s "%s" as %s', async (code, message, kind) => {
-  const { cloudProvider, fileStore } = await createFixture();
+  const { cloudProvider, directory } = await createFixture();
   cloudProvider.getAccessToken = () => Promise.reject(createCodedError(code, message));
 
-  await expect(fileStore.listFiles()).rejects.toMatchObject({ kind });
+  await expect(directory.listFiles()).rejects.toMatchObject({ kind });
 });
 
 test('asks to reconnect after a sign-out', async () => {
-  const { fileStore } = await createFixture();
+  const { fileStore, directory } = await createFixture();
   await fileStore.disconnect();
 
-  await expect(fileStore.listFiles()).rejects.toMatchObject({ kind: 'reconnect' });
+  await expect(directory.listFiles()).rejects.toMatchObject({ kind: 'reconnect' });
 });
 
 test('labels the connection with the email address', async () => {

@@ -1,10 +1,13 @@
 import { z } from 'zod/v3';
 
-import { createDriveSession, type DriveSession } from '@/lib/sync/destinations/cloud/driveSession';
+import {
+  createDriveSession,
+  type DriveRequester,
+} from '@/lib/sync/destinations/cloud/driveSession';
 import { createResponseError, type HttpRequest, parseResponse } from '@/lib/sync/http';
 import { createMultipartBody } from '@/lib/sync/httpBody';
 import { SyncError } from '@/lib/sync/syncError';
-import type { CloudFileStore, GoogleAccount, ListedCloudFile } from '@/types/cloud';
+import type { CloudDirectory, CloudFileStore, GoogleAccount, ListedCloudFile } from '@/types/cloud';
 import type { Fetch } from '@/types/network';
 
 const FILES_URL = 'https://www.googleapis.com/drive/v3/files';
@@ -22,7 +25,7 @@ const filePageSchema = z.object({
 });
 
 /** Most recently modified first. */
-async function searchFiles(session: DriveSession, query?: string): Promise<ListedCloudFile[]> {
+async function searchFiles(request: DriveRequester, query?: string): Promise<ListedCloudFile[]> {
   const files: ListedCloudFile[] = [];
   let pageToken: string | undefined;
   do {
@@ -34,7 +37,7 @@ async function searchFiles(session: DriveSession, query?: string): Promise<Liste
       ...(query && { q: query }),
       ...(pageToken && { pageToken }),
     });
-    const response = await session.send({ method: 'GET', url: `${FILES_URL}?${parameters}` });
+    const response = await request({ method: 'GET', url: `${FILES_URL}?${parameters}` });
     const page = parseResponse(response, filePageSchema);
     files.push(...page.files.map(({ id, name, size }) => ({ id, name, sizeBytes: Number(size) })));
     pageToken = page.nextPageToken;
@@ -42,8 +45,8 @@ async function searchFiles(session: DriveSession, query?: string): Promise<Liste
   return files;
 }
 
-function findFilesByName(session: DriveSession, fileName: string): Promise<ListedCloudFile[]> {
-  return searchFiles(session, `name = '${fileName.replace(/['\\]/g, '\\$&')}'`);
+function findFilesByName(request: DriveRequester, fileName: string): Promise<ListedCloudFile[]> {
+  return searchFiles(request, `name = '${fileName.replace(/['\\]/g, '\\$&')}'`);
 }
 
 function buildCreateRequest(fileName: string, content: string, boundary: string): HttpRequest {
@@ -67,6 +70,40 @@ function buildReplaceRequest(fileId: string, content: string): HttpRequest {
   };
 }
 
+function createDriveDirectory(request: DriveRequester, createUuid: () => string): CloudDirectory {
+  return {
+    listFiles: () => searchFiles(request),
+
+    async readFile(fileId) {
+      const url = `${FILES_URL}/${fileId}?alt=media`;
+      const response = await request({ method: 'GET', url, timeoutMs: DOWNLOAD_TIMEOUT_MS });
+      if (response.status !== 200) throw createResponseError(response);
+      return response.text;
+    },
+
+    async writeFile(fileName, content) {
+      // Drive permits duplicate names, so a create that is repeated would add a second file.
+      const [existingFile] = await findFilesByName(request, fileName);
+      const response = await request(
+        existingFile
+          ? buildReplaceRequest(existingFile.id, content)
+          : buildCreateRequest(fileName, content, createUuid()),
+      );
+      if (response.status === 404)
+        throw new SyncError('retry', `${fileName} was deleted after the search`);
+      parseResponse(response, fileIdSchema);
+    },
+
+    async deleteFile(fileName) {
+      for (const { id } of await findFilesByName(request, fileName)) {
+        const response = await request({ method: 'DELETE', url: `${FILES_URL}/${id}` });
+        // A deletion has an empty body, unlike the 200 of a captive portal.
+        if (response.status !== 404 && response.text !== '') throw createResponseError(response);
+      }
+    },
+  };
+}
+
 export function createDriveFileStore(
   account: GoogleAccount,
   fetch: Fetch,
@@ -80,34 +117,7 @@ export function createDriveFileStore(
     connect: session.signIn,
     // Revoking the grant would make Google delete every backup.
     disconnect: () => account.signOut(),
-    listFiles: () => searchFiles(session),
-
-    async readFile(fileId) {
-      const url = `${FILES_URL}/${fileId}?alt=media`;
-      const response = await session.send({ method: 'GET', url, timeoutMs: DOWNLOAD_TIMEOUT_MS });
-      if (response.status !== 200) throw createResponseError(response);
-      return response.text;
-    },
-
-    async writeFile(fileName, content) {
-      // Drive permits duplicate names, so a create that is repeated would add a second file.
-      const [existingFile] = await findFilesByName(session, fileName);
-      const response = await session.send(
-        existingFile
-          ? buildReplaceRequest(existingFile.id, content)
-          : buildCreateRequest(fileName, content, createUuid()),
-      );
-      if (response.status === 404)
-        throw new SyncError('retry', `${fileName} was deleted after the search`);
-      parseResponse(response, fileIdSchema);
-    },
-
-    async deleteFile(fileName) {
-      for (const { id } of await findFilesByName(session, fileName)) {
-        const response = await session.send({ method: 'DELETE', url: `${FILES_URL}/${id}` });
-        // A deletion has an empty body, unlike the 200 of a captive portal.
-        if (response.status !== 404 && response.text !== '') throw createResponseError(response);
-      }
-    },
+    getDirectory: (accountId) =>
+      createDriveDirectory(session.createRequester(accountId), createUuid),
   };
 }

@@ -15,33 +15,41 @@ export const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 
 const TOKEN_TIMEOUT_MS = 60_000;
 
-export interface DriveSession {
+/** Resolves for a 2xx or 404 status. An expired token is renewed once. */
+export type DriveRequester = (request: HttpRequest) => Promise<HttpResponse>;
+
+interface DriveSession {
   signIn(): Promise<Account | null>;
-  /** Resolves for a 2xx or 404 status. An expired token is renewed once. */
-  send(request: HttpRequest): Promise<HttpResponse>;
+  createRequester(accountId: string): DriveRequester;
 }
 
 export function createDriveSession(account: GoogleAccount, fetch: Fetch): DriveSession {
   // The library rejects a call that another overlaps, as a restore's downloads would.
   const mutex = new Mutex();
 
-  function getAccessToken(expiredToken?: string): Promise<string> {
+  function getAccessToken(accountId: string, expiredToken?: string): Promise<string> {
     async function requestToken(): Promise<string> {
       if (expiredToken !== undefined) await account.clearAccessToken(expiredToken);
-      const accessToken = await account.getAccessToken();
-      if (accessToken === null) throw new SyncError('reconnect', 'No Google account is signed in');
-      return accessToken;
+      const grant = await account.getAccessToken();
+      if (grant?.email !== accountId) {
+        throw new SyncError('reconnect', `Not signed in to Google with accountId = ${accountId}`);
+      }
+      return grant.accessToken;
     }
     return mutex
       .runExclusive(() => withTimeout(requestToken(), TOKEN_TIMEOUT_MS))
       .catch(rethrowGoogleSignInError);
   }
 
-  async function sendAuthorized(request: HttpRequest): Promise<HttpResponse> {
-    const accessToken = await getAccessToken();
+  async function sendAuthorizedRequest(
+    accountId: string,
+    request: HttpRequest,
+  ): Promise<HttpResponse> {
+    const accessToken = await getAccessToken(accountId);
     const response = await sendRequest(fetch, { ...request, accessToken });
     if (response.status !== 401) return response;
-    return sendRequest(fetch, { ...request, accessToken: await getAccessToken(accessToken) });
+    const renewedToken = await getAccessToken(accountId, accessToken);
+    return sendRequest(fetch, { ...request, accessToken: renewedToken });
   }
 
   return {
@@ -51,8 +59,6 @@ export function createDriveSession(account: GoogleAccount, fetch: Fetch): DriveS
       const user = await account.signIn().catch(rethrowGoogleSignInError);
       if (user === null) return null;
       if (user.grantedScopes.includes(DRIVE_SCOPE)) return { id: user.email, label: user.email };
-      // The queue's jobs belong to the previous account, so this one must not stay signed in.
-      await account.signOut();
       throw new SyncError(
         'reconnect',
         `Expected grantedScopes to include ${DRIVE_SCOPE}`,
@@ -60,8 +66,8 @@ export function createDriveSession(account: GoogleAccount, fetch: Fetch): DriveS
       );
     },
 
-    async send(request) {
-      const response = await sendAuthorized(request);
+    createRequester: (accountId) => async (request) => {
+      const response = await sendAuthorizedRequest(accountId, request);
       if (isSuccess(response) || response.status === 404) return response;
       throw createDriveError(response);
     },

@@ -1,5 +1,5 @@
 import { SyncError } from '@/lib/sync/syncError';
-import type { CloudFileStore, ICloudContainer } from '@/types/cloud';
+import type { CloudDirectory, CloudFileStore, ICloudContainer } from '@/types/cloud';
 import { delay } from '@/utils/delay';
 import { getErrorCode } from '@/utils/errorCode';
 import { withTimeout } from '@/utils/withTimeout';
@@ -41,13 +41,7 @@ export function createICloudFileStore(container: ICloudContainer): CloudFileStor
     }
   }
 
-  return {
-    name: 'iCloud backup',
-    shortName: 'iCloud',
-    allowsHealthData: false,
-    // iOS owns the account: the app can neither name it nor sign out of it.
-    connect: () => runOperation(async () => ({ id: container.kind, label: null })),
-    disconnect: async () => undefined,
+  const directory: CloudDirectory = {
     async listFiles() {
       const files = await runOperation(() => container.listFiles());
       return files.map((file) => ({ ...file, id: file.name }));
@@ -55,5 +49,15 @@ export function createICloudFileStore(container: ICloudContainer): CloudFileStor
     readFile: (fileName) => runOperation(() => downloadFile(container, fileName)),
     writeFile: (fileName, content) => runOperation(() => container.writeFile(fileName, content)),
     deleteFile: (fileName) => runOperation(() => container.deleteFile(fileName)),
+  };
+
+  return {
+    name: 'iCloud backup',
+    shortName: 'iCloud',
+    allowsHealthData: false,
+    // iOS owns the account: the app can neither name it nor sign out of it.
+    connect: () => runOperation(async () => ({ id: container.kind, label: null })),
+    disconnect: async () => undefined,
+    getDirectory: () => directory,
   };
 }

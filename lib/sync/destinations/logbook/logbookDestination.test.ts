@@ -1,15 +1,10 @@
 import { createLogbookClient } from '@/lib/sync/destinations/logbook/logbookClient';
 import { createLogbookDestination } from '@/lib/sync/destinations/logbook/logbookDestination';
-import {
-  createClientFixture,
-  flushPromises,
-  MINUTE_MS,
-  recordRequests,
-  stubResponse,
-  WORKOUT_ID,
-} from '@/tests/fixtures/sync';
+import { recordRequests, stubResponse } from '@/tests/fixtures/fakeApi';
+import { createClientFixture, MINUTE_MS } from '@/tests/fixtures/sync';
 
 const POST_RESULT = /POST .*results/;
+const RESULT = { type: 'rower', weight_class: 'H', distance: 2000, time: 4800 };
 
 test('labels the connection with the username', async () => {
   const { getStatus } = await createClientFixture();
@@ -33,6 +28,16 @@ test('takes the weight class from the body weight and the profile', async () => 
   await saveWorkout();
 
   expect(logbookApi.listResults()).toMatchObject([{ weight_class: 'L' }]);
+});
+
+test('links a result that another app uploaded and adds no second one', async () => {
+  const { saveWorkout, getJob, logbookApi } = await createClientFixture();
+  logbookApi.addResult({ ...RESULT, date: '2027-01-08 06:48:00' });
+
+  await saveWorkout();
+
+  expect(await getJob()).toMatchObject({ state: 'sent', remoteId: '900001' });
+  expect(logbookApi.listResults()).toHaveLength(1);
 });
 
 describe('responses', () => {
@@ -61,17 +66,33 @@ describe('responses', () => {
 
   test('409 without an id is matched among the results of that date', async () => {
     const { saveWorkout, getJob, logbookApi } = await createClientFixture();
-    const result = { type: 'rower', weight_class: 'H', distance: 2000, time: 4800 };
-    logbookApi.addResult({ ...result, date: '2027-01-08 18:00:00' });
-    logbookApi.addResult({ ...result, date: '2027-01-08 06:50:00' });
     stubResponse(logbookApi, POST_RESULT, {
       status: 409,
       body: { message: 'Duplicate Result', status_code: 409 },
     });
-
     await saveWorkout();
+    logbookApi.addResult({ ...RESULT, date: '2027-01-08 18:00:00' });
+    logbookApi.addResult({ ...RESULT, date: '2027-01-08 06:50:00' });
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
     expect(await getJob()).toMatchObject({ state: 'sent', remoteId: '900002' });
+  });
+
+  test('422 for the time zone is sent without one', async () => {
+    const { saveWorkout, logbookApi } = await createClientFixture();
+    stubResponse(
+      logbookApi,
+      POST_RESULT,
+      { status: 422, body: { errors: { timezone: ['Invalid'] } } },
+      1,
+    );
+
+    await saveWorkout({ timeZone: 'Asia/Calcutta' });
+
+    expect(logbookApi.listResults()).toMatchObject([
+      { date: '2027-01-08 12:20:00', timezone: null },
+    ]);
   });
 
   test('401 is sent after a refresh', async () => {
@@ -91,6 +112,7 @@ describe('responses', () => {
     await saveWorkout();
 
     expect(requests.map(({ line }) => line)).toEqual([
+      'GET /api/users/me/results',
       'POST /api/users/me/results',
       'POST /oauth/access_token',
       'POST /api/users/me/results',
@@ -151,79 +173,4 @@ describe('responses', () => {
       expect(await getJob()).toMatchObject({ state: 'pending', attempts: 1 });
     },
   );
-});
-
-describe('after a lost response', () => {
-  async function createLostResponseFixture() {
-    const fixture = await createClientFixture();
-    fixture.network.setFault('logbook', 'loseResponse');
-    await fixture.saveWorkout();
-    fixture.network.setFault('logbook', null);
-    await fixture.restartQueue();
-    return fixture;
-  }
-
-  test('a restart and a retry create no duplicate', async () => {
-    const { getJob, logbookApi } = await createLostResponseFixture();
-
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
-
-    expect(await getJob()).toMatchObject({ state: 'sent', remoteId: '900001' });
-    expect(logbookApi.listResults()).toHaveLength(1);
-  });
-
-  test('a deletion finds and removes the result', async () => {
-    const { sync, logbookApi } = await createLostResponseFixture();
-
-    await sync.deleteWorkout(WORKOUT_ID, { removeFromLogbook: true });
-    await flushPromises();
-
-    expect(logbookApi.listResults()).toEqual([]);
-  });
-});
-
-describe('changes to a sent workout', () => {
-  test.each(['Rate 20, "easy" 🚣\nsecond line', ''])(
-    'the note %j becomes the comment',
-    async (note) => {
-      const { sync, saveWorkout, logbookApi } = await createClientFixture();
-      await saveWorkout({ note: 'Original' });
-
-      await sync.updateNote(WORKOUT_ID, note);
-      await flushPromises();
-
-      expect(logbookApi.listResults()).toMatchObject([{ comments: note }]);
-    },
-  );
-
-  test('a note does not recreate a result deleted in the Logbook', async () => {
-    const { sync, saveWorkout, getJob, logbookApi } = await createClientFixture();
-    await saveWorkout();
-    logbookApi.deleteResult(900001);
-
-    await sync.updateNote(WORKOUT_ID, 'Edited');
-
-    expect(await getJob()).toMatchObject({ state: 'sent' });
-    expect(logbookApi.listResults()).toEqual([]);
-  });
-
-  test('404 completes a removal', async () => {
-    const { sync, saveWorkout, getJob, logbookApi } = await createClientFixture();
-    await saveWorkout();
-    logbookApi.deleteResult(900001);
-
-    await sync.deleteWorkout(WORKOUT_ID, { removeFromLogbook: true });
-
-    expect(await getJob()).toBeUndefined();
-  });
-
-  test('a captive portal does not complete a removal', async () => {
-    const { sync, network, saveWorkout, getJob } = await createClientFixture();
-    await saveWorkout();
-    network.setFault('logbook', 'captivePortal');
-
-    await sync.deleteWorkout(WORKOUT_ID, { removeFromLogbook: true });
-
-    expect(await getJob()).toMatchObject({ operation: 'remove', state: 'pending' });
-  });
 });

@@ -1,11 +1,13 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
 import type { WorkoutIdentity } from '@/types/sync';
 import { toWallClock } from '@/utils/localTime';
-import { countTenths } from '@/utils/math';
+import { countTenths, truncateToInteger } from '@/utils/math';
 
-// Other apps, and the Logbook itself, may drop the seconds of a date.
-const DATE_TOLERANCE_MS = 60_000;
+// In metres and in tenths of a second: another app may round what the monitor truncates.
+const TOTALS_TOLERANCE = 1;
+const MS_PER_TENTH = 100;
 
 /** The fields by which the Logbook detects a duplicate. */
 export interface ResultKey {
@@ -15,11 +17,6 @@ export interface ResultKey {
   distance: number;
   /** Work time in tenths of a second. */
   time: number;
-}
-
-/** Truncated, as on the monitor and on screen. */
-export function toWholeMeters(distanceM: number): number {
-  return Math.floor(countTenths(distanceM) / 10);
 }
 
 export function formatResultDate(timestamp: number, utcOffsetMinutes: number): string {
@@ -34,16 +31,28 @@ export function parseResultDate(date: string): number {
 export function getResultKey(workout: WorkoutIdentity): ResultKey {
   return {
     date: formatResultDate(workout.endedAt, workout.utcOffsetMinutes),
-    distance: toWholeMeters(workout.distanceM),
+    distance: truncateToInteger(workout.distanceM),
     time: countTenths(workout.durationS),
   };
 }
 
-export function isResultOfWorkout(result: ResultKey, workout: WorkoutIdentity): boolean {
-  const key = getResultKey(workout);
-  return (
-    result.distance === key.distance &&
-    result.time === key.time &&
-    Math.abs(parseResultDate(result.date) - parseResultDate(key.date)) < DATE_TOLERANCE_MS
-  );
+/** A manual entry has a day only, which the Logbook returns as midnight. */
+export function hasTimeOfDay(date: string): boolean {
+  return !date.endsWith('00:00:00');
+}
+
+/** Looser than the Logbook's own check, since another app dates a result by the monitor's clock. */
+export function isSameWorkout(left: ResultKey, right: ResultKey): boolean {
+  if (Math.abs(left.distance - right.distance) > TOTALS_TOLERANCE) return false;
+  if (Math.abs(left.time - right.time) > TOTALS_TOLERANCE) return false;
+
+  const dates = [left.date, right.date];
+  if (!dates.every(hasTimeOfDay)) return left.date.slice(0, 10) === right.date.slice(0, 10);
+
+  // Two workouts cannot overlap, so their ends are at least one duration apart.
+  const halfDurationMs = (left.time * MS_PER_TENTH) / 2;
+  // The monitor's log drops the seconds.
+  const resolutionMs = dates.some((date) => date.endsWith(':00')) ? millisecondsInMinute : 0;
+  const differenceMs = Math.abs(parseResultDate(left.date) - parseResultDate(right.date));
+  return differenceMs < Math.max(halfDurationMs, resolutionMs);
 }

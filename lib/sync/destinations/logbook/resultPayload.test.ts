@@ -52,7 +52,6 @@ test('converts a workout to the Logbook’s units', () => {
     weight_class: 'H',
     workout_type: 'FixedDistanceSplits',
     stroke_rate: 31,
-    stroke_count: 1,
     calories_total: 132,
     drag_factor: 124,
     heart_rate: { average: 176, max: 188 },
@@ -71,8 +70,15 @@ test('dates a result by its end where it was rowed', () => {
   expect(buildResultPayload(record, 'heavyweight').date).toBe('2027-01-07 22:50:00');
 });
 
-test('omits the stroke count when strokes were missed', () => {
-  const record = { ...buildRecord(), strokes: [buildStroke({ isAfterGap: true })] };
+test('counts the strokes', () => {
+  expect(buildResultPayload(buildRecord(), 'heavyweight').stroke_count).toBe(192);
+});
+
+test.each([
+  ['before the first', buildStroke({ t: 480, distanceM: 2000, isAfterGap: true })],
+  ['after the last', buildStroke({ t: 2.5, distanceM: 10 })],
+])('omits the stroke count when strokes were missed %s one', (_, stroke) => {
+  const record = { ...buildRecord(), strokes: [stroke] };
 
   expect(buildResultPayload(record, 'heavyweight')).not.toHaveProperty('stroke_count');
 });

@@ -1,10 +1,11 @@
+import { hasEveryStroke } from '@/lib/analysis/hasEveryStroke';
 import type { WeightClass } from '@/lib/sync/destinations/logbook/logbookProfile';
-import { getResultKey, toWholeMeters } from '@/lib/sync/destinations/logbook/resultKey';
+import { getResultKey } from '@/lib/sync/destinations/logbook/resultKey';
 import { buildStrokePayloads } from '@/lib/sync/destinations/logbook/strokePayload';
 import { getLogbookWorkoutType } from '@/lib/sync/destinations/logbook/workoutType';
 import type { PlannedInterval } from '@/types/plan';
 import type { Split, WorkoutRecord } from '@/types/workout';
-import { countTenths } from '@/utils/math';
+import { countTenths, truncateToInteger } from '@/utils/math';
 
 // One decimal or null in an integer field fails the whole result, so values are rounded or omitted.
 type Payload = Record<string, unknown>;
@@ -22,7 +23,7 @@ function buildTargetsField(targetPace: number | null): Payload {
 
 function buildRestFields(totals: Pick<Split, 'restDistanceM' | 'restDurationS'>): Payload {
   return {
-    rest_distance: toWholeMeters(totals.restDistanceM),
+    rest_distance: truncateToInteger(totals.restDistanceM),
     rest_time: countTenths(totals.restDurationS),
   };
 }
@@ -57,7 +58,6 @@ function buildWorkoutPayload({ workout, splits }: WorkoutRecord): Payload {
 /** The body of `POST /api/users/me/results`. */
 export function buildResultPayload(record: WorkoutRecord, weightClass: WeightClass): Payload {
   const { workout, splits, strokes } = record;
-  const hasEveryStroke = strokes.length > 0 && !strokes.some(({ isAfterGap }) => isAfterGap);
   return {
     type: 'rower',
     ...getResultKey(workout),
@@ -65,7 +65,7 @@ export function buildResultPayload(record: WorkoutRecord, weightClass: WeightCla
     weight_class: weightClass === 'lightweight' ? 'L' : 'H',
     workout_type: getLogbookWorkoutType(record),
     ...(workout.avgRate > 0 && { stroke_rate: Math.round(workout.avgRate) }),
-    ...(hasEveryStroke && { stroke_count: strokes.length }),
+    ...(hasEveryStroke(record) && { stroke_count: strokes.length }),
     ...(workout.calories > 0 && { calories_total: Math.round(workout.calories) }),
     ...(workout.dragFactor !== null && { drag_factor: Math.round(workout.dragFactor) }),
     ...buildHeartRateField(workout.avgHr, workout.maxHr),

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { z } from 'zod/v3';
 
 import type { LogbookRequester } from '@/lib/sync/destinations/logbook/logbookClient';
-import { isResultOfWorkout } from '@/lib/sync/destinations/logbook/resultKey';
+import { getResultKey, isSameWorkout } from '@/lib/sync/destinations/logbook/resultKey';
 import { createResponseError, type HttpResponse, parseResponse } from '@/lib/sync/http';
 import { SyncError } from '@/lib/sync/syncError';
 import type { WorkoutIdentity } from '@/types/sync';
@@ -38,11 +38,8 @@ function isNotFound({ status, json }: HttpResponse): boolean {
   return status === 404 && json !== undefined;
 }
 
-function createValidationError(response: HttpResponse): SyncError {
-  const errors = invalidFieldsSchema.safeParse(response.json).data?.errors ?? {};
-  // A wrong clock is the one cause that the rower can recognise.
-  const userMessage = 'date' in errors ? 'The Logbook didn’t accept this row’s date.' : null;
-  return new SyncError('rejected', createResponseError(response).message, userMessage);
+function isFieldInvalid({ json }: HttpResponse, fieldName: string): boolean {
+  return fieldName in (invalidFieldsSchema.safeParse(json).data?.errors ?? {});
 }
 
 export async function listResults(
@@ -67,15 +64,22 @@ export async function findResultId(
   workout: WorkoutIdentity,
 ): Promise<string | null> {
   const end = toWallClock(workout.endedAt, workout.utcOffsetMinutes);
-  // It is not documented whether `to` includes its own day.
+  // Another app's date can be across midnight, and `to` may exclude its own day.
   const { items } = await listResults(request, {
-    from: toLocalDate(end),
-    to: toLocalDate(addDays(end, 1)),
+    from: toLocalDate(addDays(end, -1)),
+    to: toLocalDate(addDays(end, 2)),
   });
   const match = items
     .map((item) => listedResultSchema.safeParse(item).data)
-    .find((result) => result !== undefined && isResultOfWorkout(result, workout));
+    .find((result) => result !== undefined && isSameWorkout(result, getResultKey(workout)));
   return match === undefined ? null : String(match.id);
+}
+
+/** A phone can report a zone by an alias, such as `Asia/Calcutta`, and the field is optional. */
+async function postResult(request: LogbookRequester, payload: object): Promise<HttpResponse> {
+  const response = await request('POST', '/results', payload);
+  if (!isFieldInvalid(response, 'timezone')) return response;
+  return request('POST', '/results', { ...payload, timezone: undefined });
 }
 
 /** Resolves to the id of the new result, or of the existing one that it duplicates. */
@@ -84,13 +88,22 @@ export async function createResult(
   workout: WorkoutIdentity,
   payload: object,
 ): Promise<string> {
-  const response = await request('POST', '/results', payload);
-  if (response.status === 422) throw createValidationError(response);
+  // The Logbook detects only an exact duplicate, which another app's upload of the workout is not.
+  const existingId = await findResultId(request, workout);
+  if (existingId !== null) return existingId;
+
+  const response = await postResult(request, payload);
+  // A wrong clock is the one cause of a rejection that the rower can recognise.
+  if (isFieldInvalid(response, 'date')) {
+    const { message } = createResponseError(response);
+    throw new SyncError('rejected', message, 'The Logbook didn’t accept this row’s date.');
+  }
   if (response.status !== 409) return String(parseResponse(response, savedResultSchema).data.id);
 
-  const duplicateId =
-    duplicateSchema.safeParse(response.json).data?.id ?? (await findResultId(request, workout));
-  if (duplicateId === null) throw new SyncError('retry', createResponseError(response).message);
+  const duplicateId = duplicateSchema.safeParse(response.json).data?.id;
+  // Without an id, the next attempt's search finds the result.
+  if (duplicateId === undefined)
+    throw new SyncError('retry', createResponseError(response).message);
   return String(duplicateId);
 }
 

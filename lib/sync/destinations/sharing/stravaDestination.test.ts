@@ -1,12 +1,5 @@
-import { createStravaDestination } from '@/lib/sync/destinations/sharing/stravaDestination';
-import {
-  createClientFixture,
-  flushPromises,
-  MINUTE_MS,
-  recordRequests,
-  stubResponse,
-  WORKOUT_ID,
-} from '@/tests/fixtures/sync';
+import { recordRequests, stubResponse } from '@/tests/fixtures/fakeApi';
+import { createClientFixture, MINUTE_MS, WORKOUT_ID } from '@/tests/fixtures/sync';
 
 const POST_UPLOAD = /POST .*uploads/;
 const GET_UPLOAD = /GET .*uploads/;
@@ -22,56 +15,6 @@ async function createStravaFixture() {
   }
   return { ...fixture, uploadWorkout };
 }
-
-describe('connection', () => {
-  test('is labelled with the athlete’s name', async () => {
-    const { getStatus } = await createStravaFixture();
-
-    expect(await getStatus()).toMatchObject({ accountLabel: 'Sam Carter' });
-  });
-
-  test('is unavailable in a build without client keys', async () => {
-    const strava = createStravaDestination({ clientKeys: { strava: null } });
-
-    expect(await strava.getAvailability()).toBe('missingKeys');
-  });
-
-  test('is refused when the write scope is declined', async () => {
-    const { authBrowser, sharing } = await createClientFixture([]);
-    authBrowser.store.setState({ action: 'declineScope' });
-
-    await expect(sharing.connect()).rejects.toMatchObject({ kind: 'reconnect' });
-  });
-
-  test.each([
-    [403, { message: 'Limit of connected athletes exceeded' }],
-    [400, { errors: [{ resource: 'Application', field: 'client_id', code: 'invalid' }] }],
-  ])('is rejected by the token response %d %j', async (status, body) => {
-    const { sharing, stravaApi } = await createClientFixture([]);
-    stubResponse(stravaApi, /oauth\/token/, { status, body });
-
-    await expect(sharing.connect()).rejects.toMatchObject({ kind: 'rejected' });
-  });
-
-  test('is revoked at Strava on disconnection', async () => {
-    const { sync, stravaApi } = await createStravaFixture();
-    const revokeTokens = jest.spyOn(stravaApi.oauth, 'revokeTokens');
-
-    await sync.disconnect('sharing');
-    await flushPromises();
-
-    expect(revokeTokens).toHaveBeenCalledTimes(1);
-  });
-
-  test('can be removed offline', async () => {
-    const { sync, network, secureStorage } = await createStravaFixture();
-    network.setAirplaneMode(true);
-
-    await sync.disconnect('sharing');
-
-    expect(await secureStorage.getItem('oauth.strava')).toBeNull();
-  });
-});
 
 test('uploads a FIT file as indoor rowing', async () => {
   const { uploadWorkout, stravaApi } = await createStravaFixture();
@@ -192,6 +135,12 @@ describe('resuming', () => {
 
   test.each([
     [200, { ...PROCESSING_UPLOAD, error: 'Error processing data' }, 'failed'],
+    [200, { ...PROCESSING_UPLOAD, status: 'The created activity has been deleted.' }, 'failed'],
+    [
+      200,
+      { ...PROCESSING_UPLOAD, error: 'a.fit duplicate of an uploading activity (6)' },
+      'pending',
+    ],
     [404, { message: 'Record Not Found' }, 'pending'],
   ])('forgets an upload whose poll returns %d %j', async (status, body, state) => {
     const { uploadWorkout, getJob, stravaApi } = await createStravaFixture();

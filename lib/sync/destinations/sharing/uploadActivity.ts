@@ -1,9 +1,10 @@
 import { parseUploadStatus, type UploadStatus } from '@/lib/sync/destinations/sharing/uploadStatus';
 import type { HttpResponse } from '@/lib/sync/http';
 import type { HttpBody } from '@/lib/sync/httpBody';
-import { SyncError, toSyncError } from '@/lib/sync/syncError';
+import { SyncError } from '@/lib/sync/syncError';
 import type { HttpMethod } from '@/types/network';
 import type { SendContext } from '@/types/sync';
+import { delay } from '@/utils/delay';
 
 // Processing usually takes under 2 s, and each poll uses the shared quota.
 const POLL_DELAYS_MS = [2000, 4000, 8000];
@@ -17,16 +18,10 @@ export type StravaRequester = (
 async function fetchUploadStatus(
   request: StravaRequester,
   uploadId: string,
-  context: SendContext,
 ): Promise<UploadStatus> {
   const response = await request('GET', `/uploads/${uploadId}`);
-  try {
-    return parseUploadStatus(response);
-  } catch (error) {
-    // A failed or expired upload never completes, so the next attempt must upload again.
-    if (toSyncError(error).kind === 'rejected') await context.saveUploadId(null);
-    throw response.status === 404 ? new SyncError('retry', `Upload ${uploadId} not found`) : error;
-  }
+  if (response.status !== 404) return parseUploadStatus(response);
+  return { type: 'failed', error: new SyncError('retry', `No upload has uploadId = ${uploadId}`) };
 }
 
 async function pollUpload(
@@ -35,12 +30,16 @@ async function pollUpload(
   context: SendContext,
 ): Promise<string> {
   for (const delayMs of POLL_DELAYS_MS) {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    await delay(delayMs);
     if (context.signal.aborted) break;
-    const status = await fetchUploadStatus(request, uploadId, context);
+    const status = await fetchUploadStatus(request, uploadId);
     if (status.type === 'ready') return status.activityId;
+    if (status.type === 'failed') {
+      await context.saveUploadId(null);
+      throw status.error;
+    }
   }
-  throw new SyncError('retry', `Upload ${uploadId} is still processing`);
+  throw new SyncError('retry', `The upload with uploadId = ${uploadId} is still processing`);
 }
 
 /** Uploads the activity, or resumes polling an earlier upload. Resolves to the activity's id. */
@@ -53,6 +52,7 @@ export async function uploadActivity(
 
   const status = parseUploadStatus(await request('POST', '/uploads', createBody()));
   if (status.type === 'ready') return status.activityId;
+  if (status.type === 'failed') throw status.error;
   await context.saveUploadId(status.uploadId);
   return pollUpload(request, status.uploadId, context);
 }
