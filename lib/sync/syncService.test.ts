@@ -78,6 +78,15 @@ describe('switching off', () => {
     expect(await getJob()).toMatchObject({ state: 'sent' });
   });
 
+  test('stays off after a reconnection', async () => {
+    const { sync, getStatus } = await createQueueFixture();
+    await sync.setEnabled('logbook', false);
+
+    await sync.connect('logbook');
+
+    expect(await getStatus()).toMatchObject({ state: 'off' });
+  });
+
   test('creates no job after a disconnection', async () => {
     const { sync, saveWorkout, getJob } = await createQueueFixture();
 

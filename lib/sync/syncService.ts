@@ -74,9 +74,11 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
       const account = await destinations[destinationId].connect();
       if (account === null) return false;
       await database.runTransaction(async (transaction) => {
+        const previous = await findConnection(transaction, destinationId);
         await saveConnection(transaction, {
           destination: destinationId,
-          enabled: true,
+          // A reconnection for an import or a restore must not switch sending on.
+          enabled: previous?.connectedAt ? previous.enabled : true,
           connectedAt: Date.now(),
           accountId: account.id,
           accountLabel: account.label,
