@@ -8,6 +8,7 @@ import {
   type PlanDraft,
 } from '@/lib/plans/draft';
 import type { WorkoutPlan } from '@/types/plan';
+import { createEmitter } from '@/utils/emitter';
 
 interface PlanDraftState {
   draft: PlanDraft;
@@ -15,21 +16,32 @@ interface PlanDraftState {
   loadPlan: (plan: WorkoutPlan) => void;
 }
 
-/** The builder's fields. The target pace follows each change of the `defaultTargetPace` setting. */
+/** Also emits a pace that equals the stored one, which the builder's field may no longer hold. */
+const defaultTargetPaceEvents = createEmitter<number | null>();
+
+/** The returned function stores the default target pace and puts it in the builder. */
+export function useSetDefaultTargetPace(): (pace: number | null) => void {
+  const { settings } = useRuntime();
+  return (defaultTargetPace) => {
+    settings.setState({ defaultTargetPace });
+    defaultTargetPaceEvents.emit(defaultTargetPace);
+  };
+}
+
+/** The builder's fields. */
 export function usePlanDraft(): PlanDraftState {
   const { settings } = useRuntime();
   const [draft, setDraft] = useState(() => createPlanDraft(settings.getState().defaultTargetPace));
 
   useEffect(
     () =>
-      settings.subscribe(({ defaultTargetPace }, previousSettings) => {
-        if (defaultTargetPace === previousSettings.defaultTargetPace) return;
+      defaultTargetPaceEvents.subscribe((defaultTargetPace) => {
         setDraft((current) => ({
           ...current,
           pace: createPaceDraft(defaultTargetPace, current.pace.text),
         }));
       }),
-    [settings],
+    [],
   );
 
   return {

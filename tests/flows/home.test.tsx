@@ -8,13 +8,8 @@ import {
   pressControl,
   relaunchApp,
 } from '@/tests/fixtures/app';
-import {
-  getMonitorProgram,
-  launchHome,
-  pressAndWaitForSend,
-  waitForSend,
-} from '@/tests/fixtures/home';
-import { getLiveWorkout } from '@/tests/fixtures/rowing';
+import { getMonitorProgram, launchHome, pressAndWaitForSend } from '@/tests/fixtures/home';
+import { getLiveWorkout, PLAN_2K } from '@/tests/fixtures/rowing';
 
 test('starts Just Row with one press', async () => {
   const app = await launchHome();
@@ -92,11 +87,20 @@ describe('fields', () => {
     expect(screen.getByText('Sent as 9:59:59, the monitor’s maximum.')).toBeOnTheScreen();
   });
 
-  test('follows a change of the default target pace', () => {
-    act(() => app.runtime.settings.setState({ defaultTargetPace: 126.5 }));
+  test.each(['2:06.5', '2:00.0'])(
+    'takes a default target pace of %s from Settings',
+    async (paceText) => {
+      await fillField('Target pace', '1:45');
+      await pressControl('Settings', 'tab');
+      await pressControl(/^Default target pace/);
+      await fillField('Target pace', paceText);
 
-    expect(screen.getByLabelText('Target pace')).toHaveDisplayValue('2:06.5');
-  });
+      await pressControl('Save');
+      await pressControl('Row', 'tab');
+
+      expect(screen.getByLabelText('Target pace')).toHaveDisplayValue(paceText);
+    },
+  );
 
   test('sends a list of different intervals', async () => {
     await pressControl('Intervals', 'radio');
@@ -133,15 +137,25 @@ test('repeats a recent workout with two presses', async () => {
   await pressControl('1k');
 
   await pressControl('5,000 m');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Send to monitor' }).pop());
-  await waitForSend();
+  await pressAndWaitForSend('Send to monitor');
 
   expect(getMonitorProgram(app)).toEqual(
     createProgram({ type: 'distance', targetValue: 5000, targetPace: null }),
   );
 });
 
-test('tells apart recent intervals that differ only in their rest', async () => {
+test('does not reopen the sheet of a recent workout after it was sent', async () => {
+  const app = await launchHome();
+  act(() => app.runtime.savedPlans.addRecent(PLAN_2K));
+  await pressControl('2,000 m @ 2:00');
+  await pressAndWaitForSend('Send to monitor');
+
+  await pressControl('Stop');
+
+  expect(screen.queryByText('Row it again')).not.toBeOnTheScreen();
+});
+
+test('distinguishes recent intervals that differ only in their rest', async () => {
   await launchHome();
   await pressControl('Intervals', 'radio');
 

@@ -10,8 +10,9 @@ import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { convertPaceToWatts } from '@/lib/analysis/pace';
 import type { PaceBand } from '@/lib/analysis/paceBands';
+import { useSetDefaultTargetPace } from '@/lib/hooks/usePlanDraft';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
-import { useSettingsStore, useUpdateSettings } from '@/stores/settingsStore';
+import { useSettingsStore } from '@/stores/settingsStore';
 import { formatInteger, formatPace } from '@/utils/format';
 
 function formatRanges({ fastestPace, slowestPace }: PaceBand): { paces: string; watts: string } {
@@ -32,12 +33,12 @@ export function BandButton({
   bandIndex: number;
 }): ReactElement {
   const { isNarrow } = useWindowLayout();
-  const updateSettings = useUpdateSettings();
+  const setDefaultTargetPace = useSetDefaultTargetPace();
   const isSelected = useSettingsStore((settings) => settings.defaultTargetPace === band.targetPace);
   const { paces, watts } = formatRanges(band);
 
   function setTargetPace(): void {
-    updateSettings({ defaultTargetPace: band.targetPace });
+    setDefaultTargetPace(band.targetPace);
     showToast({
       type: 'success',
       title: `Target pace set to ${formatPace(band.targetPace)}`,
