@@ -8,6 +8,8 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { Notice } from '@/components/ui/notice';
 
 const TAB_BAR_CLEARANCE = 62;
+// An error carries instructions, which take longer to read.
+const VISIBILITY_TIMES_MS = { success: 4000, error: 8000 };
 
 interface ToastContent {
   type: 'success' | 'error';
@@ -15,9 +17,9 @@ interface ToastContent {
   message?: string;
 }
 
-export function showToast({ type, title, message }: ToastContent): void {
-  Toast.show({ type, text1: title, text2: message ?? '' });
-  AccessibilityInfo.announceForAccessibility(title);
+export function showToast({ type, title, message = '' }: ToastContent): void {
+  Toast.show({ type, text1: title, text2: message, visibilityTime: VISIBILITY_TIMES_MS[type] });
+  AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
 }
 
 function renderToast({ type, text1, text2 }: ToastConfigParams<unknown>): ReactElement | null {
