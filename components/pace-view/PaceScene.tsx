@@ -51,7 +51,7 @@ export function PaceScene({
       className="flex-1 overflow-hidden"
     >
       {width > 0 && height > 0 && (
-        <View className="absolute inset-0">
+        <View className="pointer-events-none absolute inset-0">
           <SceneLayers
             camera={camera}
             frame={frame}

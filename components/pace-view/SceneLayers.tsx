@@ -33,8 +33,8 @@ export const SceneLayers = memo(function SceneLayers({
   return (
     <>
       <Backdrop camera={scene.camera} />
+      {hasPaceBoat && <GapBand {...scene} isBehind={isBehind} />}
       <Svg width={scene.camera.width} height={scene.camera.height} style={StyleSheet.absoluteFill}>
-        {hasPaceBoat && <GapBand {...scene} isBehind={isBehind} />}
         <Water {...scene} isStill={isWaterStill} />
         {markers.map((marker) => (
           <CourseLine key={marker.distanceM} {...scene} {...marker} />

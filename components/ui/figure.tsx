@@ -7,6 +7,8 @@ import { mergeClasses } from '@/lib/theme/mergeClasses';
 const LINE_HEIGHT_EM = 1.2;
 const TOP_TRIM_EM = 0.13;
 const BOTTOM_TRIM_EM = 0.07;
+/** A phone rounds the line's height up to whole pixels. */
+const ROUNDING_ALLOWANCE = 1;
 
 interface FigureProps extends TextProps {
   /** Font size, and also the height of the element. */
@@ -24,6 +26,8 @@ export function Figure({ size, className, style, ...props }: FigureProps): React
         {
           fontSize: size,
           lineHeight: size * LINE_HEIGHT_EM,
+          // A smaller nested suffix inherits the line height, which would make the line taller.
+          maxHeight: size * LINE_HEIGHT_EM + ROUNDING_ALLOWANCE,
           marginTop: -size * TOP_TRIM_EM,
           marginBottom: -size * BOTTOM_TRIM_EM,
           fontVariant: ['tabular-nums'],

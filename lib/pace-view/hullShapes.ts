@@ -5,11 +5,10 @@ import {
   type PlacedBoat,
 } from '@/lib/pace-view/boatPlacement';
 import type { Camera } from '@/lib/pace-view/camera';
-import { BOAT_LENGTH_M, NEAR_CLIP_DEPTH_M } from '@/lib/pace-view/dimensions';
+import { BOW_Z, NEAR_CLIP_DEPTH_M } from '@/lib/pace-view/dimensions';
 import { createEllipsePath, createPolygonPath, type Shape } from '@/lib/pace-view/svgPaths';
 import { clamp } from '@/utils/math';
 
-const BOW_Z = BOAT_LENGTH_M / 2;
 const DECK_Y = 0.24;
 const OUTLINE_SEGMENT_COUNT = 12;
 const FULL_WAKE_SPEED_MPS = 3.5;

@@ -1,7 +1,7 @@
 import { getBoatDepths } from '@/lib/pace-view/boatDepths';
 import type { BoatMotion } from '@/lib/pace-view/boatMotion';
 import type { PlacedBoat } from '@/lib/pace-view/boatPlacement';
-import { BOAT_LENGTH_M, PACE_BOAT_LANE_X, ROWER_LANE_X } from '@/lib/pace-view/dimensions';
+import { BOW_Z, PACE_BOAT_LANE_X, ROWER_LANE_X } from '@/lib/pace-view/dimensions';
 
 export interface SceneFrame {
   rower: PlacedBoat;
@@ -21,13 +21,8 @@ export function createSceneFrame(rower: BoatMotion, paceBoat: BoatMotion): Scene
   };
 }
 
-export function getBowDepthM(boat: PlacedBoat): number {
-  'worklet';
-  return boat.depthM + BOAT_LENGTH_M / 2;
-}
-
 /** Distance from the camera to the line that the rower's bow reaches at `courseDistanceM`. */
 export function getCourseDepthM({ rower }: SceneFrame, courseDistanceM: number): number {
   'worklet';
-  return getBowDepthM(rower) + courseDistanceM - rower.distanceM;
+  return rower.depthM + BOW_Z + courseDistanceM - rower.distanceM;
 }

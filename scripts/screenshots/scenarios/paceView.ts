@@ -23,7 +23,7 @@ async function rowWorkout(
   await rowForSeconds(app, durationS, pace);
 }
 
-const states: Pick<Scenario, 'state' | 'viewports' | 'prepare'>[] = [
+const states: Pick<Scenario, 'state' | 'viewports' | 'isMotionReduced' | 'prepare'>[] = [
   { state: 'waiting', prepare: (app) => sendWorkout(app) },
   { state: 'level', prepare: (app) => rowWorkout(app, 111, 120) },
   { state: 'behind', viewports: ALL_VIEWPORTS, prepare: (app) => rowWorkout(app, 307, 121.1) },
@@ -32,6 +32,7 @@ const states: Pick<Scenario, 'state' | 'viewports' | 'prepare'>[] = [
     viewports: ['phone', 'landscape'],
     prepare: (app) => rowWorkout(app, 298.5, 119.5),
   },
+  { state: 'reduced-motion', isMotionReduced: true, prepare: (app) => rowWorkout(app, 307, 121.1) },
   { state: 'far-behind', prepare: (app) => rowWorkout(app, 300, 135) },
   { state: 'far-ahead', prepare: (app) => rowWorkout(app, 300, 108) },
   {
