@@ -6,13 +6,33 @@ import { createRecorder } from '@/lib/recording/createRecorder';
 import type { StorageRuntime } from '@/lib/runtime/createStorageRuntime';
 import type { Recorder } from '@/types/live';
 import type { MonitorConnection } from '@/types/monitor';
-import type { AppServices } from '@/types/services';
+import type { AppServices, Unsubscribe } from '@/types/services';
 
 export interface RecordingRuntime {
   monitor: MonitorConnection;
   watch: WatchReceiver;
   recorder: Recorder;
   dispose(): void;
+}
+
+/**
+ * Android starts the app in the background only to sync, which must not take a monitor that
+ * someone else is using. iOS also does so to restore the connection, so it never waits.
+ */
+function scheduleReconnect(
+  monitor: MonitorConnection,
+  { device, lifecycle }: AppServices,
+): Unsubscribe {
+  if (device.platform === 'ios' || lifecycle.isForeground()) {
+    monitor.reconnect();
+    return () => undefined;
+  }
+  const unsubscribe = lifecycle.subscribe((isForeground) => {
+    if (!isForeground) return;
+    unsubscribe();
+    monitor.reconnect();
+  });
+  return unsubscribe;
 }
 
 export async function createRecordingRuntime(
@@ -40,8 +60,16 @@ export async function createRecordingRuntime(
   });
 
   // Last, so that every part has subscribed before the first monitor event.
-  monitor.reconnect();
+  const cancelReconnect = scheduleReconnect(monitor, services);
 
   const parts = [backgroundController, companionController, recorder, watch, monitor];
-  return { monitor, watch, recorder, dispose: () => parts.forEach((part) => part.dispose()) };
+  return {
+    monitor,
+    watch,
+    recorder,
+    dispose() {
+      cancelReconnect();
+      parts.forEach((part) => part.dispose());
+    },
+  };
 }
