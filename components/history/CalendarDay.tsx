@@ -4,25 +4,28 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { formatDistance } from '@/utils/format';
-import { formatLocalDate, getToday, type LocalDate } from '@/utils/localTime';
+import { formatLocalDate, type LocalDate } from '@/utils/localTime';
 import { truncateToTenth } from '@/utils/math';
 
 /** Fixed thresholds, so that a shade means the same in every month. */
 const SHADES = [
   { minDistanceM: 12_000, background: 'bg-primary', text: 'text-primary-foreground' },
   { minDistanceM: 8000, background: 'bg-primary/60', text: 'text-foreground' },
-  { minDistanceM: 4000, background: 'bg-primary/35', text: 'text-foreground' },
-  { minDistanceM: 1, background: 'bg-primary/15', text: 'text-foreground' },
+  { minDistanceM: 4000, background: 'bg-primary/40', text: 'text-foreground' },
+  { minDistanceM: 1, background: 'bg-primary/20', text: 'text-foreground' },
 ];
 
-/** 7250 → "7.2k", 500 → "500" */
+/** 500 → "500", 7250 → "7.2k", 100500 → "100k" */
 function formatCompactDistance(distanceM: number): string {
-  return distanceM < 1000 ? String(Math.floor(distanceM)) : `${truncateToTenth(distanceM / 1000)}k`;
+  if (distanceM < 1000) return String(distanceM);
+  const distanceKm = distanceM / 1000;
+  return `${distanceKm < 100 ? truncateToTenth(distanceKm) : Math.floor(distanceKm)}k`;
 }
 
 interface CalendarDayProps {
   date: LocalDate;
   distanceM: number;
+  isToday: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -30,14 +33,16 @@ interface CalendarDayProps {
 export function CalendarDay({
   date,
   distanceM,
+  isToday,
   isSelected,
   onPress,
 }: CalendarDayProps): ReactElement {
   const shade = SHADES.find(({ minDistanceM }) => distanceM >= minDistanceM);
+  const dayName = `${isToday ? 'Today, ' : ''}${formatLocalDate(date, 'EEEE d MMMM')}`;
   return (
     <Pressable
       role="button"
-      aria-label={`${formatLocalDate(date, 'EEEE d MMMM')}, ${shade ? formatDistance(distanceM) : 'no rows'}`}
+      aria-label={`${dayName}, ${shade ? formatDistance(distanceM) : 'no rows'}`}
       aria-selected={isSelected}
       onPress={onPress}
       className={mergeClasses(
@@ -47,8 +52,8 @@ export function CalendarDay({
     >
       <View
         className={mergeClasses(
-          'flex-1 items-center justify-center rounded-[9px]',
-          shade?.background ?? 'bg-primary/0',
+          'flex-1 items-center rounded-[9px] pt-[5px]',
+          shade?.background ?? 'bg-muted/40',
         )}
       >
         <Text
@@ -56,7 +61,7 @@ export function CalendarDay({
           className={mergeClasses(
             'text-[14px] leading-[18px]',
             shade ? ['font-semibold', shade.text] : 'text-muted-foreground',
-            date === getToday() && ['font-bold underline', !shade && 'text-accent'],
+            isToday && ['font-bold underline', !shade && 'text-accent'],
           )}
         >
           {formatLocalDate(date, 'd')}

@@ -18,7 +18,7 @@ import type { WorkoutType } from '@/types/workout';
 import { formatLocalDate } from '@/utils/localTime';
 
 const EMPTY_FILTER_TITLES: Record<WorkoutType, string> = {
-  justRow: 'No Just Row sessions yet',
+  justRow: 'No “Just row” yet',
   distance: 'No distance rows yet',
   time: 'No timed rows yet',
   intervals: 'No interval rows yet',

@@ -6,9 +6,11 @@ import { HistoryCalendar } from '@/components/history/HistoryCalendar';
 import { HistoryList } from '@/components/history/HistoryList';
 import { usePaneSelection } from '@/components/history/usePaneSelection';
 import type { WorkoutSelection } from '@/components/history/WorkoutCard';
+import { SummarySkeleton } from '@/components/summary/SummarySkeleton';
 import { WorkoutSummaryPane } from '@/components/summary/WorkoutSummaryPane';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { TabPanel } from '@/components/ui/tab-panel';
 import { TopTabs } from '@/components/ui/top-tabs';
 import { useSafeWidth } from '@/lib/hooks/useSafeWidth';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
@@ -29,26 +31,32 @@ export function HistoryScreen(): ReactElement {
   const width = useSafeWidth();
   const { isTablet, isWide } = useWindowLayout();
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('list');
-  const paneSelection = usePaneSelection();
-  const selection = isTablet && isWide ? paneSelection : PHONE_SELECTION;
+  const { isPending, ...paneSelection } = usePaneSelection();
+  const fitsPane = isTablet && isWide;
+  const selection = fitsPane ? paneSelection : PHONE_SELECTION;
   const { selectedWorkoutId } = selection;
+  const hasPane = fitsPane && (isPending || selectedWorkoutId !== null);
 
   return (
     <Screen header={<ScreenHeader />}>
       <View className="flex-1 flex-row">
-        <View style={{ width: selectedWorkoutId === null ? '100%' : LIST_PANE_WIDTH }}>
+        <View style={{ width: hasPane ? LIST_PANE_WIDTH : '100%' }}>
           <TopTabs label="History view" options={TABS} value={tab} onChange={setTab} />
-          <View className="w-full max-w-[640px] flex-1 self-center">
+          <TabPanel key={tab}>
             {tab === 'list' ? <HistoryList {...selection} /> : <HistoryCalendar {...selection} />}
-          </View>
+          </TabPanel>
         </View>
-        {selectedWorkoutId !== null && (
+        {hasPane && (
           <View className="flex-1 border-l border-border">
-            <WorkoutSummaryPane
-              key={selectedWorkoutId}
-              workoutId={selectedWorkoutId}
-              width={width - LIST_PANE_WIDTH}
-            />
+            {selectedWorkoutId === null ? (
+              <SummarySkeleton />
+            ) : (
+              <WorkoutSummaryPane
+                key={selectedWorkoutId}
+                workoutId={selectedWorkoutId}
+                width={width - LIST_PANE_WIDTH}
+              />
+            )}
           </View>
         )}
       </View>

@@ -1,8 +1,9 @@
-import { rollup, sum } from 'd3-array';
+import { rollup } from 'd3-array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CalendarDay } from '@/components/history/CalendarDay';
+import { sumDistances } from '@/components/history/sumDistances';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import type { Workout } from '@/types/workout';
@@ -11,6 +12,7 @@ import { formatLocalDate, getWorkoutDate, type LocalDate } from '@/utils/localTi
 
 interface MonthGridProps {
   month: DateRange;
+  today: LocalDate;
   workouts: readonly Workout[];
   selectedDate: LocalDate | null;
   /** Receives null when the selected day is pressed again. */
@@ -19,16 +21,13 @@ interface MonthGridProps {
 
 export function MonthGrid({
   month,
+  today,
   workouts,
   selectedDate,
   onSelectDate,
 }: MonthGridProps): ReactElement {
   const weeks = listWeeks(month, useRuntime().services.device.getFirstWeekday());
-  const distancesByDate = rollup(
-    workouts,
-    (dayWorkouts) => sum(dayWorkouts, (workout) => workout.distanceM),
-    getWorkoutDate,
-  );
+  const distancesByDate = rollup(workouts, sumDistances, getWorkoutDate);
   return (
     <View>
       <View aria-hidden className="flex-row pb-1">
@@ -51,6 +50,7 @@ export function MonthGrid({
                 <CalendarDay
                   date={date}
                   distanceM={distancesByDate.get(date) ?? 0}
+                  isToday={date === today}
                   isSelected={date === selectedDate}
                   onPress={() => onSelectDate(date === selectedDate ? null : date)}
                 />

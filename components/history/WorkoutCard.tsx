@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { formatWorkoutDetails } from '@/components/history/formatWorkoutDetails';
 import { BestBadge } from '@/components/insights/BestBadge';
-import { isTimeTheResult } from '@/components/summary/workoutTotals';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { CARD_CLASSES } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
@@ -10,34 +10,14 @@ import { Text } from '@/components/ui/text';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { Workout } from '@/types/workout';
-import {
-  formatDistance,
-  formatInteger,
-  formatPace,
-  formatPreciseDuration,
-  joinDetails,
-} from '@/utils/format';
+import { formatPace } from '@/utils/format';
 import { formatWorkoutTitle } from '@/utils/formatWorkout';
 import { formatWorkoutStart } from '@/utils/localTime';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export interface WorkoutSelection {
   /** Null on phones, where a workout opens on its own screen. */
   selectedWorkoutId: string | null;
   onSelectWorkout: (workoutId: string) => void;
-}
-
-/** The totals that the title does not give, followed by averages. */
-function formatDetails(workout: Workout, maxCount: number): string {
-  const { type, distanceM, durationS, avgRate, avgHr } = workout;
-  const details = [
-    !isTimeTheResult(workout) && formatDistance(distanceM),
-    (isTimeTheResult(workout) || type === 'justRow') && formatPreciseDuration(durationS),
-    avgRate > 0 && `${formatInteger(avgRate)}${NO_BREAK_SPACE}s/min`,
-    avgHr !== null && `${formatInteger(avgHr)}${NO_BREAK_SPACE}bpm`,
-  ];
-  return joinDetails(details.filter(Boolean).slice(0, maxCount));
 }
 
 export function WorkoutCard({
@@ -73,7 +53,7 @@ export function WorkoutCard({
           <BestBadge workoutId={workout.id} isCompact />
           <SyncMark workoutId={workout.id} />
         </View>
-        <Text variant="caption">{formatDetails(workout, isNarrow ? 2 : 3)}</Text>
+        <Text variant="caption">{formatWorkoutDetails(workout, isNarrow ? 2 : 3)}</Text>
       </View>
       <View className="items-end">
         <Figure size={28}>{formatPace(workout.avgPace)}</Figure>

@@ -1,46 +1,33 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import {
-  createTestServices,
+  fillField,
   launchApp,
   openRoute,
   pressControl,
   setWindowSize,
   waitForIdle,
 } from '@/tests/fixtures/app';
-import { buildRecord } from '@/tests/fixtures/workouts';
+import {
+  buildRecordAt,
+  DECEMBER_5K,
+  deleteOpenWorkout,
+  JANUARY_2K,
+  JANUARY_TIMED,
+  listCardTitles,
+  openHistory,
+} from '@/tests/fixtures/history';
+import { launchConnectedApp } from '@/tests/fixtures/rowing';
 
 const EMPTY_MESSAGE = 'No rows yet — connect and start rowing.';
 
-function buildRecordAt(isoTime, overrides = {}) {
-  return { ...buildRecord({ startedAt: Date.parse(isoTime), ...overrides }), strokes: [] };
-}
-
-const DECEMBER_5K = buildRecordAt('2026-12-31T10:00:00Z', { distanceM: 5000, durationS: 1250 });
-const JANUARY_TIMED = buildRecordAt('2027-01-05T10:00:00Z', {
-  type: 'time',
-  distanceM: 7212,
-  durationS: 1800,
-});
-const JANUARY_2K = buildRecordAt('2027-01-07T10:00:00Z');
-const RECORDS = [JANUARY_TIMED, DECEMBER_5K, JANUARY_2K];
-
-function openHistory(records = RECORDS, options = {}) {
-  return launchApp({ records, path: '/history', ...options });
-}
-
-async function openCalendar(records = RECORDS, options = {}) {
-  await openHistory(records, options);
-  await pressControl('Calendar', 'tab');
-}
-
-function listCardTitles() {
-  return screen.queryAllByText(/^([\d,]+ m|\d+:\d\d)$/).map((text) => text.props.children);
-}
-
-async function deleteOpenWorkout() {
-  await pressControl('Delete this row');
-  await pressControl('Delete');
+function buildIntervals(...distancesM) {
+  return distancesM.map((targetValue) => ({
+    type: 'distance',
+    targetValue,
+    restDurationS: 60,
+    targetPace: null,
+  }));
 }
 
 describe('list', () => {
@@ -55,6 +42,21 @@ describe('list', () => {
 
     expect(screen.getByText('2 rows · 9,212 m')).toBeOnTheScreen();
     expect(screen.getByText('1 row · 5,000 m')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['2,000 m · 8:00.0 · 24 s/min', { type: 'intervals', intervals: buildIntervals(1500, 500) }],
+    ['8:00.0 · 24 s/min', { type: 'intervals', intervals: buildIntervals(1000, 1000) }],
+    [
+      'Ended early · 2,000 m · 8:00.0',
+      { type: 'intervals', intervals: buildIntervals(2000, 2000), endReason: 'stopped' },
+    ],
+    ['Continued · 8:00.0 · 24 s/min', { isContinued: true }],
+    ['Incomplete · 8:00.0 · 24 s/min', { endReason: 'disconnected' }],
+  ])('describes a workout as "%s"', async (expectedDetails, overrides) => {
+    await openHistory([buildRecordAt('2027-01-07T10:00:00Z', overrides)]);
+
+    expect(screen.getByText(expectedDetails)).toBeOnTheScreen();
   });
 
   test('filters the cards and totals by type', async () => {
@@ -101,6 +103,16 @@ describe('list', () => {
     expect(listCardTitles()).toEqual(['2,000 m']);
   });
 
+  test('updates the card of an amended workout', async () => {
+    const { runtime } = await openHistory([JANUARY_2K]);
+    const workout = { ...JANUARY_2K.workout, durationS: 479.6 };
+
+    await act(() => runtime.workoutWriter.amendWorkout({ ...JANUARY_2K, workout }));
+    await waitForIdle();
+
+    expect(screen.getByText(/^7:59\.6/)).toBeOnTheScreen();
+  });
+
   test('opens the Summary of a card', async () => {
     await openHistory();
 
@@ -129,6 +141,14 @@ describe('list', () => {
     expect(screen).toHavePathname(expectedPath);
   });
 
+  test('leads to Row Home when empty with a monitor connected', async () => {
+    await launchConnectedApp({ path: '/history' });
+
+    await pressControl('Start rowing');
+
+    expect(screen).toHavePathname('/');
+  });
+
   test('loads on a retry after a read error', async () => {
     const { services } = await launchApp({ records: [JANUARY_2K] });
     const readSpy = jest
@@ -140,67 +160,6 @@ describe('list', () => {
     await pressControl('Try again');
 
     expect(listCardTitles()).toEqual(['2,000 m']);
-  });
-});
-
-describe('calendar', () => {
-  test('adds up the metres of a day', async () => {
-    await openCalendar([JANUARY_2K, buildRecordAt('2027-01-07T18:00:00Z')]);
-
-    expect(screen.getByLabelText('Thursday 7 January, 4,000 m')).toBeOnTheScreen();
-  });
-
-  test('lists the workouts of the pressed day', async () => {
-    await openCalendar();
-
-    await pressControl('Tuesday 5 January, 7,212 m');
-
-    expect(listCardTitles()).toEqual(['30:00']);
-  });
-
-  test('says that a day has no workouts', async () => {
-    await openCalendar();
-
-    await pressControl('Wednesday 6 January, no rows');
-
-    expect(screen.getByText('No rows on this day.')).toBeOnTheScreen();
-  });
-
-  test('goes back no further than the month of the first workout', async () => {
-    await openCalendar();
-
-    await pressControl('Back a year');
-
-    expect(screen.getByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
-  });
-
-  test('shows season and lifetime metres', async () => {
-    await openCalendar([...RECORDS, buildRecordAt('2026-04-30T10:00:00Z')]);
-
-    expect(screen.getByLabelText('14,212 2026/27 season metres')).toBeOnTheScreen();
-    expect(screen.getByLabelText('16,212 lifetime metres')).toBeOnTheScreen();
-  });
-
-  test('starts the week on the first weekday of the locale', async () => {
-    await openCalendar([], { services: createTestServices({ getFirstWeekday: () => 0 }) });
-
-    const [firstHeading] = screen.getAllByText(/^(Sun|Mon)$/, { includeHiddenElements: true });
-    expect(firstHeading).toHaveTextContent('Sun');
-  });
-
-  test.each([
-    ['at 00:55 in summer time', '2026-06-30T23:55:00Z', 'Europe/London', 'Wednesday 1 July'],
-    ['before the clocks go back', '2026-10-24T23:55:00Z', 'Europe/London', 'Sunday 25 October'],
-    ['after the clocks go back', '2026-10-25T23:30:00Z', 'Europe/London', 'Sunday 25 October'],
-    ['after the clocks go forward', '2026-03-29T23:30:00Z', 'Europe/London', 'Monday 30 March'],
-    ['east of the device', '2026-11-30T19:30:00Z', 'Pacific/Auckland', 'Tuesday 1 December'],
-    ['west of the device', '2027-01-01T03:00:00Z', 'America/Los_Angeles', 'Thursday 31 December'],
-  ])('puts a workout rowed %s on its local date', async (_, isoTime, timeZone, expectedDay) => {
-    await openCalendar([buildRecordAt(isoTime, { timeZone })]);
-
-    await pressControl('Back a year');
-
-    expect(screen.getByLabelText(`${expectedDay}, 2,000 m`)).toBeOnTheScreen();
   });
 });
 
@@ -220,6 +179,17 @@ describe('on a tablet', () => {
 
     expect(screen.getByLabelText('7,212 metres')).toBeOnTheScreen();
     expect(screen).toHavePathname('/history');
+  });
+
+  test('keeps the pressed workout selected after its note is edited', async () => {
+    await openHistory();
+    await pressControl(/30:00/);
+    await pressControl('Add a note');
+    await fillField('How did it feel?', 'Steady');
+
+    await pressControl('Save');
+
+    expect(screen.getByLabelText('Edit note: Steady')).toBeOnTheScreen();
   });
 
   test('returns to the newest workout after a deletion', async () => {

@@ -2,14 +2,18 @@ import { createSampleHistory } from '@/dev/samples/sampleHistory';
 import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { Scenario } from '@/scripts/screenshots/scenario';
 import { injectQueryFault } from '@/scripts/screenshots/steps/database';
+import { createExtremeHistory } from '@/scripts/screenshots/steps/extremeHistory';
 import { createCompleteRecord } from '@/scripts/screenshots/steps/summaryRecords';
 import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
 
 const HISTORY_DAY_COUNT = 50;
 const HISTORY_SQL_FRAGMENT = 'ORDER BY localDate DESC';
 
-async function openSampleHistory(app: AppDriver): Promise<void> {
-  await app.saveRecords(createSampleHistory(HISTORY_DAY_COUNT));
+async function openHistory(
+  app: AppDriver,
+  records = createSampleHistory(HISTORY_DAY_COUNT),
+): Promise<void> {
+  await app.saveRecords(records);
   await app.openRoute('/history');
   await app.waitForText(/rows? · /);
 }
@@ -24,15 +28,22 @@ function createStateScenarios(screen: string, openScreen: Scenario['prepare']): 
     await injectQueryFault(app, HISTORY_SQL_FRAGMENT, fault);
     await openScreen(app);
   }
+  const viewports = ['phone', 'tabletLandscape'] as const;
   return [
-    { screen, state: 'empty', prepare: openScreen },
-    { screen, state: 'loading', prepare: (app) => openWithFault(app, 'hang') },
+    { screen, state: 'empty', viewports, prepare: openScreen },
+    { screen, state: 'loading', viewports, prepare: (app) => openWithFault(app, 'hang') },
     { screen, state: 'error', prepare: (app) => openWithFault(app, 'error') },
   ];
 }
 
 export const scenarios: Scenario[] = [
-  { screen: 'history', state: 'rows', viewports: ALL_VIEWPORTS, prepare: openSampleHistory },
+  { screen: 'history', state: 'rows', viewports: ALL_VIEWPORTS, prepare: openHistory },
+  {
+    screen: 'history',
+    state: 'longest',
+    viewports: ['phone', 'smallPhone', 'largeText'],
+    prepare: (app) => openHistory(app, createExtremeHistory()),
+  },
   {
     screen: 'history',
     state: 'empty-filter',
@@ -49,7 +60,7 @@ export const scenarios: Scenario[] = [
     state: 'month',
     viewports: ALL_VIEWPORTS,
     async prepare(app) {
-      await openSampleHistory(app);
+      await openHistory(app);
       await openCalendar(app);
       await app.page.getByLabel(/\d lifetime metres/).waitFor();
       await app.pressControl('Previous month');
@@ -58,10 +69,21 @@ export const scenarios: Scenario[] = [
   {
     screen: 'calendar',
     state: 'day',
+    viewports: ['phone', 'landscape'],
     async prepare(app) {
-      await openSampleHistory(app);
+      await openHistory(app);
       await openCalendar(app);
       await app.pressControl(/^\w+ \d+ \w+, [\d,]+ m$/);
+    },
+  },
+  {
+    screen: 'calendar',
+    state: 'longest',
+    viewports: ['smallPhone', 'largeText'],
+    async prepare(app) {
+      await openHistory(app, createExtremeHistory());
+      await openCalendar(app);
+      await app.waitForText(/^All of /);
     },
   },
   ...createStateScenarios('calendar', openCalendar),
