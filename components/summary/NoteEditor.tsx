@@ -34,10 +34,7 @@ export function NoteEditor({ workout }: { workout: Workout }): ReactElement {
   const isChanged = note !== workout.note.trim();
   const lengthError = validateNote(note);
 
-  usePreventRemove(isChanged && !isSuccess, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(isChanged && !isSuccess, ({ data }) => setBlockedAction(data.action));
 
   // An effect, because leaving has to wait for the render that lifts the guard above.
   useEffect(() => {

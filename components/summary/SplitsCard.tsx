@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SplitCells } from '@/components/summary/SplitCells';
@@ -11,6 +11,7 @@ import { createSplitTableLayout } from '@/components/summary/splitTableLayout';
 import { Button } from '@/components/ui/button';
 import { Card, CardHeading } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useExpandableList } from '@/lib/hooks/useExpandableList';
 import type { WorkoutRecord } from '@/types/workout';
 import { NO_VALUE } from '@/utils/format';
 
@@ -33,9 +34,9 @@ interface SplitsCardProps {
 
 export function SplitsCard({ record, contentWidth }: SplitsCardProps): ReactElement | null {
   const { fontScale } = useWindowDimensions();
-  const [visibleCount, setVisibleCount] = useState(LINES_PER_PAGE);
   const table = createSplitTable(record);
   const { columns, lines } = table;
+  const { visibleItems, hasMore, showMore } = useExpandableList(lines, LINES_PER_PAGE);
   if (lines.length === 0) return null;
 
   const layout = createSplitTableLayout(table, contentWidth, fontScale);
@@ -49,7 +50,7 @@ export function SplitsCard({ record, contentWidth }: SplitsCardProps): ReactElem
         <SplitCells layout={layout} cells={columns.map(({ heading }) => heading)} isHeading />
       </View>
       <View>
-        {lines.slice(0, visibleCount).map((line, index) => (
+        {visibleItems.map((line, index) => (
           <View
             key={index}
             accessible
@@ -65,14 +66,7 @@ export function SplitsCard({ record, contentWidth }: SplitsCardProps): ReactElem
             )}
           </View>
         ))}
-        {lines.length > visibleCount && (
-          <Button
-            variant="link"
-            size="small"
-            label="Show more"
-            onPress={() => setVisibleCount(visibleCount + LINES_PER_PAGE)}
-          />
-        )}
+        {hasMore && <Button variant="link" size="small" label="Show more" onPress={showMore} />}
       </View>
     </Card>
   );

@@ -8,7 +8,6 @@ import type { ChartMetric } from '@/components/summary/chartMetrics';
 import { Text } from '@/components/ui/text';
 import { listInterruptions } from '@/lib/analysis/interruptions';
 import { getStrokeSeries } from '@/lib/analysis/strokeSeries';
-import { listTargetResults } from '@/lib/analysis/targetResults';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { useTheme } from '@/lib/theme/useTheme';
 import type { ChartBand, ChartPoint, ChartTarget } from '@/types/chart';
@@ -34,9 +33,9 @@ interface StrokeChartData {
 function createChartData({
   record,
   opponent,
-  metric: { strokeField },
+  metric: { strokeField, listTargetResults },
 }: StrokeChartProps): StrokeChartData {
-  const targetResults = strokeField === 'pace' ? listTargetResults(record) : [];
+  const targetResults = listTargetResults?.(record) ?? [];
   return {
     points: getStrokeSeries(record.strokes, strokeField),
     comparisonPoints: getStrokeSeries(opponent?.strokes ?? [], strokeField).filter(

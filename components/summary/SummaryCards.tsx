@@ -51,9 +51,9 @@ export function SummaryCards({ record, width }: SummaryCardsProps): ReactElement
         <RaceResultCard record={record} opponent={opponent} />
       )}
       <WorkoutNotices workout={workout} />
-      <SyncStatusCard workout={workout} />
     </>
   );
+  const syncStatus = <SyncStatusCard workout={workout} />;
   const chart = <ChartCard record={record} opponent={opponent ?? null} />;
   const splits = (
     <>
@@ -74,9 +74,10 @@ export function SummaryCards({ record, width }: SummaryCardsProps): ReactElement
     <ScrollContent className="max-w-full flex-row items-start justify-center">
       <View className="gap-3" style={{ width: columnWidth }}>
         {overview}
+        {!hasTwoColumns && syncStatus}
         {!hasTwoColumns && chart}
         {splits}
-        {!hasTwoColumns && details}
+        {hasTwoColumns ? syncStatus : details}
       </View>
       {hasTwoColumns && (
         <View className="gap-3" style={{ width: columnWidth }}>

@@ -3,21 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatTargetPaces } from '@/components/summary/formatTargetPaces';
 import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { getPaceDifferenceS, isBehindPace } from '@/lib/analysis/paceBoat';
-import { listTargetResults, type TargetResult } from '@/lib/analysis/targetResults';
+import { listTargetResults } from '@/lib/analysis/targetResults';
 import type { WorkoutRecord } from '@/types/workout';
-import { formatPace } from '@/utils/format';
 import { formatPaceDifference } from '@/utils/formatPaceDifference';
-
-function formatTargetPaces(results: readonly TargetResult[]): string {
-  const targetPaces = results.map(({ targetPace }) => targetPace);
-  const fastest = formatPace(Math.min(...targetPaces));
-  const slowest = formatPace(Math.max(...targetPaces));
-  return fastest === slowest ? `Target ${fastest}` : `Targets ${fastest}–${slowest}`;
-}
 
 export function TargetResultRow({ record }: { record: WorkoutRecord }): ReactElement | null {
   const results = listTargetResults(record);

@@ -20,7 +20,7 @@ const NOTICES_BY_END_REASON: Record<EndReason, ComponentProps<typeof Notice> | n
   disconnected: {
     icon: BluetoothOff,
     title: 'Incomplete',
-    message: 'The monitor was out of reach at the end. These are the last totals it sent.',
+    message: 'The monitor was out of reach for part of this row, so some metres may be missing.',
   },
   recovered: {
     icon: LifeBuoy,

@@ -6,6 +6,7 @@ import {
   WATTS_AXIS,
 } from '@/components/charts/axes';
 import type { StrokeMetric } from '@/lib/analysis/strokeSeries';
+import { listTargetResults } from '@/lib/analysis/targetResults';
 import type { ColorToken } from '@/lib/theme/tokens';
 import { formatInteger, formatPace } from '@/utils/format';
 
@@ -16,6 +17,8 @@ export interface ChartMetric {
   axis: ChartAxis;
   color: ColorToken;
   formatValue: (value: number) => string;
+  /** Absent if the metric cannot have a target. */
+  listTargetResults?: typeof listTargetResults;
 }
 
 export const CHART_METRICS: ChartMetric[] = [
@@ -26,6 +29,7 @@ export const CHART_METRICS: ChartMetric[] = [
     axis: PACE_AXIS,
     color: 'accent',
     formatValue: formatPace,
+    listTargetResults,
   },
   {
     strokeField: 'rate',

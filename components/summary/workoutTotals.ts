@@ -1,3 +1,4 @@
+import { hasEveryStroke } from '@/lib/analysis/hasEveryStroke';
 import type { Workout, WorkoutRecord } from '@/types/workout';
 import { formatInteger, formatMeters, formatPreciseDuration } from '@/utils/format';
 
@@ -21,15 +22,16 @@ export function listTotals(workout: Workout): LabeledValue[] {
 }
 
 /** Omits what was not measured, and the stroke count if any strokes were missed. */
-export function listMeasurements({ workout, strokes }: WorkoutRecord): LabeledValue[] {
-  const hasGap = strokes.some((stroke) => stroke.isAfterGap);
+export function listMeasurements(record: WorkoutRecord): LabeledValue[] {
+  const { workout, strokes } = record;
+  const strokeCount = strokes.filter((stroke) => !stroke.isRest).length;
   return [
     { value: workout.avgRate, label: 's/min' },
     { value: workout.avgWatts, label: 'watts' },
     { value: workout.calories, label: 'Cal' },
     { value: workout.avgHr, label: 'avg bpm' },
     { value: workout.maxHr, label: 'max bpm' },
-    { value: hasGap ? null : strokes.filter((stroke) => !stroke.isRest).length, label: 'strokes' },
+    { value: hasEveryStroke(record) ? strokeCount : null, label: 'strokes' },
     { value: workout.dragFactor, label: 'drag factor' },
   ].flatMap(({ value, label }) => (value ? { value: formatInteger(value), label } : []));
 }

@@ -2,43 +2,17 @@ import { act, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
-  fillField,
   launchApp,
   openRoute,
   pressControl,
   reportLayout,
-  setWindowSize,
   waitForIdle,
 } from '@/tests/fixtures/app';
-import { listAllWorkouts } from '@/tests/fixtures/database';
+import { buildIntervalsRecord, openSummary } from '@/tests/fixtures/summary';
 import { buildRecord, buildSplit } from '@/tests/fixtures/workouts';
-
-const NOTE_FIELD = 'How did it feel?';
-
-function openSummary(record = buildRecord(), { otherRecords = [], settings = {} } = {}) {
-  return launchApp({
-    records: [record, ...otherRecords],
-    path: `/workout/${record.workout.id}`,
-    settings,
-  });
-}
 
 function overrideStrokes(record, overrides) {
   return { ...record, strokes: record.strokes.map((stroke) => ({ ...stroke, ...overrides })) };
-}
-
-/** 4 × 500 m, each in 2:00.0, with 1:00 rests. */
-function buildIntervalsRecord(targetPaces) {
-  const intervals = targetPaces.map((targetPace) => ({
-    type: 'distance',
-    targetValue: 500,
-    restDurationS: 60,
-    targetPace,
-  }));
-  const splits = intervals.map((_, index) =>
-    buildSplit({ index, restDurationS: 60, restDistanceM: 42 }),
-  );
-  return { ...buildRecord({ type: 'intervals', intervals }), splits };
 }
 
 describe('totals', () => {
@@ -75,6 +49,19 @@ describe('totals', () => {
     await openSummary(buildRecord({ targetPace }));
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('omits the stroke count when the last strokes were missed', async () => {
+    const record = buildRecord();
+    await openSummary({ ...record, strokes: record.strokes.slice(0, 100) });
+
+    expect(screen.queryByText('strokes')).not.toBeOnTheScreen();
+  });
+
+  test('omits the figures that an imported workout lacks', async () => {
+    await openSummary(buildRecord({ source: 'imported', calories: 0, dragFactor: null }));
+
+    expect(screen.queryAllByText(/^(Cal|drag factor)$/)).toEqual([]);
   });
 
   test('shows totals that are amended while it is open', async () => {
@@ -146,6 +133,12 @@ describe('chart', () => {
     ).toBeOnTheScreen();
   });
 
+  test('names the target line', async () => {
+    await openSummary(buildRecord({ targetPace: 119 }));
+
+    expect(screen.getByText('target 1:59.0')).toBeOnTheScreen();
+  });
+
   test('reads out the stroke under a drag', async () => {
     await openSummary(buildRecord({ targetPace: 119 }));
     await reportLayout(324, 190);
@@ -163,7 +156,9 @@ describe('stroke profile', () => {
     ['metric', '700 N peak force'],
     ['imperial', '157 lbf peak force'],
   ])('shows the peak force in %s units', async (units, expectedLabel) => {
-    await openSummary(buildRecord(), { settings: { units } });
+    const { runtime } = await openSummary();
+
+    act(() => runtime.settings.setState({ units }));
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
@@ -254,109 +249,4 @@ describe('race', () => {
 
     expect(screen.getByText(/That row has been deleted/)).toBeOnTheScreen();
   });
-});
-
-describe('note', () => {
-  async function typeNote(text) {
-    const app = await openSummary();
-    await pressControl('Add a note');
-    await fillField(NOTE_FIELD, text);
-    return app;
-  }
-
-  test('shows the saved note on the Summary', async () => {
-    await typeNote(`  Didn't fade; "easy" 🚣\n`);
-
-    await pressControl('Save');
-
-    expect(screen.getByLabelText(`Edit note: Didn't fade; "easy" 🚣`)).toBeOnTheScreen();
-  });
-
-  test('keeps the draft when leaving is cancelled', async () => {
-    await typeNote('Strong finish');
-    await pressControl('Back');
-
-    await pressControl('Keep editing');
-
-    expect(screen.getByLabelText(NOTE_FIELD)).toHaveDisplayValue('Strong finish');
-  });
-
-  test('discards the draft after confirmation', async () => {
-    await typeNote('Strong finish');
-    await pressControl('Back');
-
-    await pressControl('Discard');
-
-    expect(screen.getByRole('button', { name: 'Add a note' })).toBeOnTheScreen();
-  });
-
-  test('leaves without a question when nothing changed', async () => {
-    await typeNote('');
-
-    await pressControl('Back');
-
-    expect(screen.getByRole('button', { name: 'Add a note' })).toBeOnTheScreen();
-  });
-
-  test('keeps the draft through a rotation', async () => {
-    await typeNote('Strong finish');
-
-    setWindowSize(844, 390);
-    await waitForIdle();
-
-    expect(screen.getByLabelText(NOTE_FIELD)).toHaveDisplayValue('Strong finish');
-  });
-
-  test('shows a failed save and keeps the draft', async () => {
-    const { services } = await typeNote('Strong finish');
-    services.sqlConnection.store.setState({ isDiskFull: true });
-
-    await pressControl('Save');
-
-    expect(screen.getByText(/Your note wasn’t saved/)).toBeOnTheScreen();
-    expect(screen.getByLabelText(NOTE_FIELD)).toHaveDisplayValue('Strong finish');
-  });
-
-  test('refuses a note over 5,000 characters', async () => {
-    await typeNote('a'.repeat(5002));
-
-    await pressControl('Save');
-
-    expect(
-      screen.getByText('A note holds up to 5,000 characters. Remove 2 characters to save it.'),
-    ).toBeOnTheScreen();
-  });
-});
-
-describe('export', () => {
-  test.each([
-    [/FIT file/, 'pacelane-2027-01-08-0642-2000m.fit'],
-    [/Stroke CSV/, 'pacelane-2027-01-08-0642-2000m.csv'],
-  ])('shares the %s', async (buttonName, expectedFileName) => {
-    const { services } = await openSummary();
-    await pressControl('Export this row');
-
-    await pressControl(buttonName);
-
-    expect(services.shareSheet.store.getState().lastSharedFile.fileName).toBe(expectedFileName);
-  });
-
-  test('shows a failure of the share sheet', async () => {
-    const { services } = await openSummary();
-    services.shareSheet.store.setState({ isFailing: true });
-    await pressControl('Export this row');
-
-    await pressControl(/FIT file/);
-
-    expect(screen.getByText('The file couldn’t be shared. Try again.')).toBeOnTheScreen();
-  });
-});
-
-test('keeps the workout when deletion is cancelled', async () => {
-  const { runtime } = await openSummary();
-  await pressControl('Delete this row');
-
-  await pressControl('Cancel');
-
-  expect(await listAllWorkouts(runtime.database)).toHaveLength(1);
 });

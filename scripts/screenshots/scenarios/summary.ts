@@ -98,7 +98,7 @@ export const scenarios: Scenario[] = [
   }),
   createActionScenario('export', (app) => app.pressControl('Export this row')),
   createActionScenario('delete', (app) => app.pressControl('Delete this row')),
-  createActionScenario('note', editNote),
+  { ...createActionScenario('note', editNote), viewports: ALL_VIEWPORTS },
   createActionScenario('note-discard', async (app) => {
     await editNote(app);
     await app.pressControl('Back');
