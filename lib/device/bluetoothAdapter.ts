@@ -8,6 +8,7 @@ import {
 } from '@/lib/device/bluetoothPermission';
 import type { BluetoothAdapter, BluetoothState } from '@/types/bluetooth';
 import { createEmitter } from '@/utils/emitter';
+import { withTimeout } from '@/utils/withTimeout';
 
 const STATES: Record<Exclude<State, State.Unknown>, BluetoothState> = {
   [State.PoweredOn]: 'poweredOn',
@@ -17,6 +18,7 @@ const STATES: Record<Exclude<State, State.Unknown>, BluetoothState> = {
   [State.Unsupported]: 'unsupported',
 };
 const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
+const DISCONNECT_TIMEOUT_MS = 5000;
 
 /** iOS reports `Unknown` until Core Bluetooth has started and its prompt has been answered. */
 function waitForKnownState(manager: BleManager): Promise<BluetoothState> {
@@ -87,10 +89,10 @@ export function createBluetoothAdapter(): BluetoothAdapter {
     },
     connect: (deviceId) => openBluetoothConnection(getManager(), deviceId),
     async disconnect(deviceId) {
-      // The library rejects when the device is already disconnected.
-      await getManager()
-        .cancelDeviceConnection(deviceId)
-        .catch(() => undefined);
+      // The library rejects when the device is already disconnected. On iOS it waits without a
+      // limit for the disconnection event, which would block every later connection.
+      const disconnection = getManager().cancelDeviceConnection(deviceId);
+      await withTimeout(disconnection, DISCONNECT_TIMEOUT_MS).catch(() => undefined);
     },
   };
 }

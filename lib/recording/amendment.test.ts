@@ -97,6 +97,21 @@ test('awaits an amendment for 5 s after the end', async () => {
   expect(recorder.isAwaitingAmendment(events[0].workoutId)).toBe(false);
 });
 
+test('awaits an amendment whose write fails until a retry succeeds', async () => {
+  const fixture = await createSimulatedRecorder({ summaryDelayS: 3 });
+  await fixture.rowPlan(createDistancePlan(500), 25);
+  await fixture.recorder.stopWorkout();
+  const { workoutId } = fixture.events[0];
+
+  fixture.setDiskFull(true);
+  await advanceSeconds(20);
+  expect(fixture.recorder.isAwaitingAmendment(workoutId)).toBe(true);
+
+  fixture.setDiskFull(false);
+  await advanceSeconds(2);
+  expect(fixture.recorder.isAwaitingAmendment(workoutId)).toBe(false);
+});
+
 test('ignores a summary after the window, when the workout may have been sent', async () => {
   const fixture = await rowAndTerminate();
   for (let count = 0; count < 10; count += 1) await fixture.sendSample();

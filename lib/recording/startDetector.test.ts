@@ -80,6 +80,41 @@ describe('a new piece', () => {
   });
 });
 
+describe('a piece that is rowed entirely in a gap', () => {
+  test('is saved from its result, with the target pace that was sent', async () => {
+    const fixture = await createSimulatedRecorder();
+    await fixture.sendPlan(createDistancePlan(250, 118));
+
+    fixture.simulator.startRowing();
+    await fixture.disconnectFor(70);
+
+    expect(await fixture.listWorkouts()).toMatchObject([
+      { distanceM: 250, durationS: 60, targetPace: 118, endReason: 'completed' },
+    ]);
+  });
+
+  test('is saved once when the link drops again', async () => {
+    const fixture = await createSimulatedRecorder();
+    await fixture.sendPlan(createDistancePlan(100));
+    fixture.simulator.startRowing();
+    await fixture.disconnectFor(30);
+
+    await fixture.disconnectFor(10);
+
+    expect(await fixture.listWorkouts()).toHaveLength(1);
+  });
+
+  test('is not saved when the app did not see it loaded', async () => {
+    const fixture = await createSimulatedRecorder();
+    fixture.setControls({ isInRange: false });
+    await fixture.rowPlan(createDistancePlan(100), 0);
+
+    await fixture.disconnectFor(30);
+
+    expect(await fixture.listWorkouts()).toEqual([]);
+  });
+});
+
 describe('a piece that goes on after it was saved', () => {
   test('continues as a second workout without the saved totals', async () => {
     const fixture = await createSimulatedRecorder();

@@ -1,12 +1,17 @@
 import { isActiveState } from '@/lib/monitor/workoutState';
 import { locateFirstSample, locateSample } from '@/lib/recording/piece/locateSample';
 import { advancePiece, createPiece, type Piece } from '@/lib/recording/piece/piece';
+import { getTargetFraction } from '@/lib/recording/piece/pieceInterval';
 import { getRemainder, getTotals } from '@/lib/recording/piece/remainder';
-import type { StatusSample, StrokeDataPacket } from '@/lib/recording/samples/statusSample';
+import {
+  getWorkoutType,
+  type StatusSample,
+  type StrokeDataPacket,
+} from '@/lib/recording/samples/statusSample';
 import type { Checkpoint } from '@/lib/recording/storage/checkpoint';
 import { StrokeBuffer } from '@/lib/recording/strokes/strokeBuffer';
 import { getPlannedIntervals, type WorkoutGoal } from '@/lib/recording/workoutGoal';
-import { StrokeState } from '@/types/monitorEnums';
+import { StrokeState, WorkoutState } from '@/types/monitorEnums';
 import type { StrokePacket } from '@/types/monitorPackets';
 
 /** The state becomes active about a second after the first drive. */
@@ -43,10 +48,22 @@ function isUnsavedStroke(stroke: StrokePacket, { checkpoint, piece }: OpenPiece)
   );
 }
 
+/** The result of any other workout than the one seen loaded could be someone else's. */
+function isResultOf(waiting: StatusSample, { monitorId, status }: StatusSample): boolean {
+  return (
+    monitorId === waiting.monitorId &&
+    (status.workoutState === WorkoutState.End || status.workoutState === WorkoutState.Logged) &&
+    getWorkoutType(status) === getWorkoutType(waiting.status) &&
+    getTargetFraction(waiting.status.target, status) === 1
+  );
+}
+
 /** While nothing is being recorded, finds the start of a new piece or the rest of a saved one. */
 export class StartDetector {
   readonly strokeBuffer = new StrokeBuffer();
   private readonly openPieceByMonitorId = new Map<string, OpenPiece>();
+  /** Set while the latest sample is in the waiting state. */
+  private waiting: { sample: StatusSample; goal: WorkoutGoal } | null = null;
 
   constructor(private readonly options: StartDetectorOptions) {}
 
@@ -61,12 +78,11 @@ export class StartDetector {
 
   addSample(sample: StatusSample): RecordingStart | null {
     const { monitorId, status } = sample;
-    const isActive = isActiveState(status.workoutState);
     const open = this.openPieceByMonitorId.get(monitorId);
     const intervalIndex = open === undefined ? null : locateSample(open.piece, sample);
     if (open === undefined || intervalIndex === null) {
       this.removeCheckpoint(monitorId);
-      return isActive ? this.startPiece(sample) : null;
+      return this.detectNewPiece(sample);
     }
 
     const { checkpoint } = open;
@@ -75,7 +91,7 @@ export class StartDetector {
       this.strokeBuffer.clear();
     open.piece = advancePiece(open.piece, sample, intervalIndex, getPlannedIntervals(goal));
     if (!this.hasUnsavedRowing(open, sample)) {
-      if (!isActive) this.removeCheckpoint(monitorId);
+      if (!isActiveState(status.workoutState)) this.removeCheckpoint(monitorId);
       return null;
     }
     // The stored checkpoint stays until the first write of the continued workout replaces it.
@@ -86,8 +102,19 @@ export class StartDetector {
     return { piece: open.piece, goal, checkpoint, packets };
   }
 
-  private startPiece(sample: StatusSample): RecordingStart {
+  private detectNewPiece(sample: StatusSample): RecordingStart | null {
+    const { waiting } = this;
+    const { workoutState } = sample.status;
     const goal = this.options.getGoal(sample);
+    this.waiting = workoutState === WorkoutState.Waiting ? { sample, goal } : null;
+    if (isActiveState(workoutState)) return this.startPiece(sample, goal);
+    // A gap can hide a whole piece.
+    return waiting && isResultOf(waiting.sample, sample)
+      ? this.startPiece(sample, waiting.goal)
+      : null;
+  }
+
+  private startPiece(sample: StatusSample, goal: WorkoutGoal): RecordingStart {
     const planned = getPlannedIntervals(goal);
     const emptyPiece = createPiece(sample, planned);
     const packets = this.strokeBuffer.takePackets(

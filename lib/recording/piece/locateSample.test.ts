@@ -1,5 +1,13 @@
+import {
+  advanceSeconds,
+  createInterval,
+  createSimulatedRecorder,
+  JUST_ROW,
+} from '@/tests/fixtures/recorder';
 import { createScriptedRecorder } from '@/tests/fixtures/scriptedRecorder';
 import { MonitorWorkoutType, WorkoutState } from '@/types/monitorEnums';
+
+const HOUR_MS = 3_600_000;
 
 const INTERVALS = {
   workoutType: MonitorWorkoutType.VariableIntervals,
@@ -53,6 +61,46 @@ describe('a continuous piece', () => {
     await fixture.sendSample({ workoutState: WorkoutState.Waiting, elapsedS: 0, distanceM: 0 });
 
     expect(await fixture.listWorkouts()).toMatchObject([{ distanceM: 40, endReason: 'completed' }]);
+  });
+});
+
+describe('a Just Row that was left open', () => {
+  async function relaunchAfter(passTime) {
+    const fixture = await createSimulatedRecorder();
+    await fixture.rowPlan(JUST_ROW, 10);
+    fixture.setControls({ speed: 0 });
+    await advanceSeconds(2);
+    fixture.kill();
+    await passTime(fixture);
+    await fixture.launch();
+    await advanceSeconds(1);
+    return fixture;
+  }
+
+  test('is not subtracted from a longer one that is joined an hour later', async () => {
+    const fixture = await relaunchAfter(({ simulator }) => {
+      jest.advanceTimersByTime(HOUR_MS);
+      simulator.setWorkout(JUST_ROW);
+      simulator.startRowing();
+      simulator.advance(30);
+    });
+
+    expect(fixture.getLive()).toMatchObject({ distanceM: 125, isContinued: false });
+  });
+
+  test('is not saved again when the monitor still shows it an hour later', async () => {
+    const fixture = await relaunchAfter(() => jest.advanceTimersByTime(HOUR_MS));
+
+    expect(await fixture.listWorkouts()).toHaveLength(1);
+  });
+
+  test('is continued when only the wall clock jumped by an hour', async () => {
+    const fixture = await relaunchAfter(({ simulator }) => {
+      jest.setSystemTime(Date.now() + HOUR_MS);
+      simulator.advance(30);
+    });
+
+    expect(fixture.getLive()).toMatchObject({ distanceM: 125, isContinued: true });
   });
 });
 
@@ -117,5 +165,35 @@ describe('an interval piece', () => {
     });
 
     expect(await fixture.listWorkouts()).toMatchObject([{ type: 'intervals', distanceM: 42 }]);
+  });
+});
+
+describe('when part of a burst of packets is lost', () => {
+  /** No wall-clock time passes, so the recorder sees no silence. */
+  async function startIntervalsUnobserved({ bluetooth, simulator }, durationS) {
+    bluetooth.setPacketInterceptor(() => undefined);
+    simulator.setFixedIntervals(createInterval('distance', 100, 0));
+    simulator.startRowing();
+    simulator.advance(durationS);
+    bluetooth.setPacketInterceptor((packet, deliver) => deliver(packet));
+    await advanceSeconds(3);
+  }
+
+  test('a lower interval count starts another workout', async () => {
+    const fixture = await createSimulatedRecorder();
+    await startIntervalsUnobserved(fixture, 0);
+    await advanceSeconds(40);
+
+    await startIntervalsUnobserved(fixture, 3);
+
+    expect(await fixture.listWorkouts()).toHaveLength(2);
+  });
+
+  test('the first sample takes its interval from the count', async () => {
+    const fixture = await createSimulatedRecorder();
+
+    await startIntervalsUnobserved(fixture, 55);
+
+    expect(fixture.getLive().interval.index).toBe(2);
   });
 });

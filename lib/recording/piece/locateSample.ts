@@ -13,6 +13,8 @@ import { WorkoutState } from '@/types/monitorEnums';
 const MIN_RESET_SIZE = 1;
 /** When the flywheel restarts, the elapsed time can jump back by the 6 s that it had coasted. */
 const MAX_CLOCK_CORRECTION_S = 8;
+/** A disconnected monitor switches off, and so ends its piece, after a few idle minutes. */
+const MAX_UNOBSERVED_PAUSE_S = 30 * 60;
 
 function hasDistanceReset({ counters }: Piece, { status }: StatusSample): boolean {
   return counters.distanceM - status.distanceM >= MIN_RESET_SIZE;
@@ -44,6 +46,9 @@ function continuesSinglePiece(piece: Piece, sample: StatusSample): boolean {
 
   const addedS = status.elapsedS - piece.counters.elapsedS;
   const addedM = status.distanceM - piece.counters.distanceM;
+  const pausedS = (sample.uptimeMs - piece.uptimeMs) / 1000 - addedS;
+  // Unchanged counters identify the piece however long ago they were seen.
+  if (pausedS > MAX_UNOBSERVED_PAUSE_S && addedM > MAX_SAMPLE_STEP.distanceM) return false;
   return (
     !hasDistanceReset(piece, sample) &&
     addedS > -MIN_RESET_SIZE &&
@@ -54,16 +59,15 @@ function continuesSinglePiece(piece: Piece, sample: StatusSample): boolean {
 function locateInterval(piece: Piece, sample: StatusSample): number | null {
   const currentIndex = piece.pastIntervals.length;
   const countedIndex = isConsecutive(piece, sample) ? null : getCountedIndex(sample);
-  if (countedIndex !== null && countedIndex > currentIndex) return countedIndex;
+  if (countedIndex !== null && countedIndex !== currentIndex)
+    return countedIndex > currentIndex ? countedIndex : null;
 
   const { workoutState } = sample.status;
   const hasRestarted =
     hasDistanceReset(piece, sample) || (piece.isResting && isWorkState(workoutState));
-  if (countedIndex !== null && sample.isAfterSilence)
-    return countedIndex === currentIndex && !hasRestarted ? currentIndex : null;
-
   if (!hasRestarted) return currentIndex;
-  return isActiveState(workoutState) ? currentIndex + 1 : null;
+  const isOtherPiece = countedIndex !== null && sample.isAfterSilence;
+  return isActiveState(workoutState) && !isOtherPiece ? currentIndex + 1 : null;
 }
 
 /** The index of the interval of `piece` that `sample` shows, or null if it shows another piece. */
@@ -81,6 +85,7 @@ export function locateSample(piece: Piece, sample: StatusSample): number | null 
 
 /** The interval index of the first sample seen of a piece. */
 export function locateFirstSample(sample: StatusSample): number {
-  const isMidPiece = getWorkoutType(sample.status) === 'intervals' && sample.isAfterSilence;
-  return isMidPiece ? (getCountedIndex(sample) ?? 0) : 0;
+  const { status, isAfterSilence } = sample;
+  const isMidPiece = isAfterSilence || status.distanceM > MAX_SAMPLE_STEP.distanceM;
+  return isMidPiece && getWorkoutType(status) === 'intervals' ? (getCountedIndex(sample) ?? 0) : 0;
 }

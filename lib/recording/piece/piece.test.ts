@@ -118,6 +118,18 @@ test('keeps only what it saw of an interval whose result never arrives', async (
   expect(splits[0]).toMatchObject({ distanceM: 50, durationS: 12 });
 });
 
+test.each([
+  ['disconnected', null],
+  ['completed', 1.5],
+])('ends as %s after a missed result when summaryDelayS = %s', async (endReason, summaryDelayS) => {
+  const fixture = await rowSentPlan(12, { summaryDelayS });
+
+  await fixture.disconnectFor(58);
+  await advanceSeconds(35);
+
+  expect(await fixture.listWorkouts()).toMatchObject([{ endReason }]);
+});
+
 test('shows the countdown, the last result and the next interval in a rest', async () => {
   const fixture = await rowSentPlan(28);
 

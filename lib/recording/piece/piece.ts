@@ -24,7 +24,9 @@ import type { WorkoutType } from '@/types/workout';
 export interface Piece {
   monitorId: string;
   type: WorkoutType;
+  /** `counters` and `uptimeMs` are those of the latest sample. */
   counters: Counters;
+  uptimeMs: number;
   isResting: boolean;
   /** Its length is the index of `current`. */
   pastIntervals: readonly PieceInterval[];
@@ -53,6 +55,7 @@ export function createPiece(sample: StatusSample, planned: readonly PlannedInter
     monitorId: sample.monitorId,
     type: getWorkoutType(sample.status),
     counters: { elapsedS: 0, distanceM: 0 },
+    uptimeMs: sample.uptimeMs,
     isResting: false,
     pastIntervals: [],
     current: createUnseenInterval(planned[0], sample.status, 0),
@@ -76,7 +79,7 @@ function enterInterval(
 }
 
 function applySample(piece: Piece, sample: StatusSample): Piece {
-  const { status, paceStatus, intervalStatus } = sample;
+  const { status, paceStatus, intervalStatus, uptimeMs } = sample;
   const counters = { elapsedS: status.elapsedS, distanceM: status.distanceM };
   const isResting = piece.type === 'intervals' && (piece.isResting || isAfterWork(status));
   const current = { ...piece.current };
@@ -92,6 +95,7 @@ function applySample(piece: Piece, sample: StatusSample): Piece {
     return {
       ...piece,
       counters,
+      uptimeMs,
       isResting,
       current: isActive ? applyRestSample(completed, sample) : completed,
     };
@@ -99,7 +103,7 @@ function applySample(piece: Piece, sample: StatusSample): Piece {
   // During the work, the countdown shows the whole rest.
   if (piece.type === 'intervals' && paceStatus !== null && isWorkState(status.workoutState))
     current.plannedRestS = paceStatus.restRemainingS;
-  return { ...piece, counters, current: applyCounters(current, counters) };
+  return { ...piece, counters, uptimeMs, current: applyCounters(current, counters) };
 }
 
 /** `intervalIndex` comes from `locateSample`. `planned` is empty unless the app sent intervals. */

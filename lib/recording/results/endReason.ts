@@ -9,6 +9,7 @@ export type EndCause = 'monitor' | 'stop' | 'disconnected' | 'abandoned';
 interface EndState {
   cause: EndCause;
   remainder: Remainder;
+  hasSummary: boolean;
   workoutState: WorkoutState;
   /** 0 unless the app sent intervals. */
   plannedIntervalCount: number;
@@ -25,9 +26,11 @@ function isFinished({ remainder, workoutState, plannedIntervalCount }: EndState)
 }
 
 export function getEndReason(endState: EndState): EndReason {
-  const { cause, remainder, plannedIntervalCount } = endState;
+  const { cause, remainder, hasSummary, plannedIntervalCount } = endState;
+  const hasMissedWork = remainder.piece.pastIntervals.some(({ result }) => result === 'partial');
+  if (!hasSummary && hasMissedWork) return 'disconnected';
   if (isFinished(endState)) return 'completed';
-  if (cause === 'disconnected' || cause === 'abandoned') return cause;
+  if (!hasSummary && (cause === 'disconnected' || cause === 'abandoned')) return cause;
   if (remainder.piece.type === 'justRow') return 'completed';
 
   // Intervals set on the monitor repeat until they are ended, usually during a rest.

@@ -101,8 +101,9 @@ export function takeFinalRecord(recording: Recording, cause: EndCause): WorkoutR
   const result = getSummarizedResult(recording) ?? getUnsummarizedResult(recording);
   const { remainder, summary } = result;
   const endReason = getEndReason({
-    cause: summary === null ? cause : 'monitor',
+    cause,
     remainder,
+    hasSummary: summary !== null,
     workoutState: recording.sample.status.workoutState,
     plannedIntervalCount: getPlannedIntervals(recording.goal).length,
   });

@@ -86,6 +86,7 @@ export function createSampleAssembler(options: SampleAssemblerOptions): SampleAs
       paceStatus: null,
       intervalStatus: null,
       receivedTimeMs: clock.getTimeMs(),
+      uptimeMs: performance.now(),
       isAfterSilence: isAfterSilence(),
     };
     emitIfComplete(pendingSample);

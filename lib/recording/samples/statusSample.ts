@@ -18,6 +18,11 @@ export interface StatusSample {
   intervalStatus: IntervalStatusPacket | null;
   /** On the `MonotonicClock`. */
   receivedTimeMs: number;
+  /**
+   * `performance.now()`, which counts from the device's boot. It ignores changes of the wall clock
+   * and can stop during sleep, so a difference never exceeds the real time, also across launches.
+   */
+  uptimeMs: number;
   /** True when samples may have been lost: after a connection or several seconds without one. */
   isAfterSilence: boolean;
 }
