@@ -4,16 +4,14 @@ import { View } from 'react-native';
 import { CardList } from '@/components/history/CardList';
 import { AnalyzedWorkoutRow } from '@/components/insights/AnalyzedWorkoutRow';
 import { formatDateRange } from '@/components/insights/formatDateRange';
+import type { HistoryRange } from '@/components/insights/HistoryRangeContent';
 import { PageButtons } from '@/components/insights/PageButtons';
 import { QueryContent } from '@/components/insights/QueryContent';
-import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { getFourWeekRange } from '@/lib/analysis/trends';
 import { useAnalyzedWorkouts } from '@/lib/hooks/useAnalyzedWorkouts';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
-import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { AnalyzedWorkout } from '@/types/analysis';
-import type { DateRange } from '@/utils/calendar';
 
 export interface PeriodSummaryProps {
   /** Newest first. */
@@ -23,10 +21,16 @@ export interface PeriodSummaryProps {
 }
 
 interface AnalyzedWorkoutListProps {
-  historyRange: DateRange;
+  historyRange: HistoryRange;
   subject: string;
   Summary: (props: PeriodSummaryProps) => ReactElement;
   RowContent: (props: AnalyzedWorkout) => ReactElement;
+}
+
+function findLastWorkoutPageIndex({ to, lastWorkoutDate }: HistoryRange): number {
+  let pageIndex = 0;
+  while (getFourWeekRange(to, pageIndex).from > lastWorkoutDate) pageIndex += 1;
+  return pageIndex;
 }
 
 /** Four weeks of workouts beneath their summary, or beside it in a wide window. */
@@ -38,7 +42,8 @@ export function AnalyzedWorkoutList({
 }: AnalyzedWorkoutListProps): ReactElement {
   const { isWide, isLandscape } = useWindowLayout();
   const hasColumns = isWide && isLandscape;
-  const [pageIndex, setPageIndex] = useState(0);
+  const [selectedPageIndex, setSelectedPageIndex] = useState<number | null>(null);
+  const pageIndex = selectedPageIndex ?? findLastWorkoutPageIndex(historyRange);
   const range = getFourWeekRange(historyRange.to, pageIndex);
   const query = useAnalyzedWorkouts(range);
 
@@ -50,7 +55,7 @@ export function AnalyzedWorkoutList({
       <PageButtons
         pageIndex={pageIndex}
         hasEarlierPage={historyRange.from < range.from}
-        onChange={setPageIndex}
+        onChange={setSelectedPageIndex}
       />
     </View>
   );
@@ -58,39 +63,26 @@ export function AnalyzedWorkoutList({
   function renderPeriod(items: AnalyzedWorkout[]): ReactElement {
     const summary = <Summary items={items} heading={heading} />;
     return (
-      <View
-        className={mergeClasses(
-          'w-full flex-1 flex-row self-center',
-          hasColumns ? 'max-w-[924px]' : 'max-w-[640px]',
-        )}
-      >
-        {hasColumns && (
-          <View className="flex-1">
-            <ScrollContent className="pr-0">{summary}</ScrollContent>
+      <CardList
+        leadingColumn={hasColumns && summary}
+        data={items}
+        keyExtractor={({ workout }) => workout.id}
+        ListHeaderComponent={
+          <View className="gap-3 pb-2 pt-1">
+            {!hasColumns && summary}
+            {items.length > 0 && <Text variant="heading">By row</Text>}
           </View>
+        }
+        renderItem={({ item, index }) => (
+          <AnalyzedWorkoutRow
+            workout={item.workout}
+            isFirst={index === 0}
+            isLast={index === items.length - 1}
+          >
+            <RowContent {...item} />
+          </AnalyzedWorkoutRow>
         )}
-        <View className="flex-1">
-          <CardList
-            data={items}
-            keyExtractor={({ workout }) => workout.id}
-            ListHeaderComponent={
-              <View className="gap-3 pb-2 pt-1">
-                {!hasColumns && summary}
-                {items.length > 0 && <Text variant="heading">By row</Text>}
-              </View>
-            }
-            renderItem={({ item, index }) => (
-              <AnalyzedWorkoutRow
-                workout={item.workout}
-                isFirst={index === 0}
-                isLast={index === items.length - 1}
-              >
-                <RowContent {...item} />
-              </AnalyzedWorkoutRow>
-            )}
-          />
-        </View>
-      </View>
+      />
     );
   }
 

@@ -13,25 +13,31 @@ import { ZonesPreview } from '@/components/insights/zones/ZonesPreview';
 import { ZonesTab } from '@/components/insights/zones/ZonesTab';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { TabPanel } from '@/components/ui/tab-panel';
 import { TopTabs } from '@/components/ui/top-tabs';
 import { useIsPro } from '@/stores/entitlementStore';
 
-const TABS = [
-  { label: 'Bests', value: { Content: BestsTab, Preview: BestsPreview } },
-  { label: 'Trends', value: { Content: TrendsTab, Preview: TrendsPreview } },
-  { label: 'Zones', value: { Content: ZonesTab, Preview: ZonesPreview } },
-  { label: 'Pacing', value: { Content: PacingTab, Preview: PacingPreview } },
-  { label: 'Bands', value: { Content: BandsTab, Preview: BandsPreview } },
-];
+const TABS = {
+  Bests: { Content: BestsTab, Preview: BestsPreview },
+  Trends: { Content: TrendsTab, Preview: TrendsPreview },
+  Zones: { Content: ZonesTab, Preview: ZonesPreview },
+  Pacing: { Content: PacingTab, Preview: PacingPreview },
+  Bands: { Content: BandsTab, Preview: BandsPreview },
+};
+
+type Tab = keyof typeof TABS;
+
+const TAB_OPTIONS = (Object.keys(TABS) as Tab[]).map((tab) => ({ value: tab, label: tab }));
 
 export function InsightsScreen(): ReactElement {
   const isPro = useIsPro();
-  const [tab, setTab] = useState(TABS[0].value);
+  const [tab, setTab] = useState<Tab>('Bests');
+  const { Content, Preview } = TABS[tab];
   return (
     <Screen header={<ScreenHeader />}>
-      <TopTabs label="Insights" options={TABS} value={tab} onChange={setTab} />
+      <TopTabs label="Insights" options={TAB_OPTIONS} value={tab} onChange={setTab} />
       <AnalysisProgress />
-      {isPro ? <tab.Content /> : <tab.Preview />}
+      <TabPanel key={tab}>{isPro ? <Content /> : <Preview />}</TabPanel>
     </Screen>
   );
 }

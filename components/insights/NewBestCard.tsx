@@ -6,10 +6,13 @@ import { Pressable, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { formatImprovement, formatStandardName } from '@/components/insights/bests/formatEffort';
+import { CARD_CLASSES } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useWorkoutBests } from '@/lib/hooks/useWorkoutBests';
+import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { joinNames } from '@/utils/format';
+import { preventLineBreaks } from '@/utils/preventLineBreaks';
 
 /** Renders nothing unless the workout recently beat an earlier personal best. */
 export function NewBestCard({ workoutId }: { workoutId: string }): ReactElement | null {
@@ -17,15 +20,20 @@ export function NewBestCard({ workoutId }: { workoutId: string }): ReactElement 
   if (newBests.length === 0) return null;
 
   const [mainBest, ...otherBests] = newBests;
-  const otherNames = otherBests.map(({ key }) => formatStandardName(key));
+  const otherNames = otherBests.map(({ key }) => preventLineBreaks(formatStandardName(key)));
   return (
     <Pressable
       role="button"
       onPress={() => router.navigate(`/best/${mainBest.key}`)}
-      className="flex-row items-center gap-3 rounded-2xl border border-highlight/40 bg-highlight/10 px-4 py-3 active:opacity-60"
+      className={mergeClasses(
+        CARD_CLASSES,
+        'flex-row items-center gap-3 border-highlight/60 py-3 active:opacity-60',
+      )}
     >
       <Animated.View entering={ZoomIn}>
-        <Icon icon={Trophy} color="highlight" size={30} />
+        <View className="h-11 w-11 items-center justify-center rounded-full bg-highlight">
+          <Icon icon={Trophy} color="card" size={22} />
+        </View>
       </Animated.View>
       <View className="flex-1">
         <Text variant="label" className="text-lg text-highlight">

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ZoneBars } from '@/components/insights/ZoneBars';
+import { getWholeZoneTimes } from '@/components/insights/zones/getWholeZoneTimes';
 import { Card, CardHeading } from '@/components/ui/card';
-import { getZoneLowerBounds, getZoneTimes } from '@/lib/analysis/heartRateZones';
+import { getZoneLowerBounds } from '@/lib/analysis/heartRateZones';
 import { getMaxHeartRate } from '@/lib/analysis/maxHeartRate';
 import { useWorkoutAnalysis } from '@/lib/hooks/useWorkoutAnalysis';
 import { useIsPro } from '@/stores/entitlementStore';
@@ -19,9 +20,9 @@ export function WorkoutZonesCard({ workout }: { workout: Workout }): ReactElemen
   const lowerBounds = getZoneLowerBounds(maxHr);
   return (
     <Card>
-      <CardHeading title="Heart-rate zones" detail={`max ${maxHr} bpm`} />
+      <CardHeading title="Heart-rate zones" detail={`based on ${maxHr} bpm`} />
       <ZoneBars
-        zoneTimes={getZoneTimes([histogram], workout.durationS, lowerBounds)}
+        zoneTimes={getWholeZoneTimes([histogram], workout.durationS, lowerBounds)}
         lowerBounds={lowerBounds}
       />
     </Card>

@@ -31,8 +31,8 @@ export function ZoneBars({ zoneTimes, lowerBounds }: ZoneBarsProps): ReactElemen
   const maxDurationS = Math.max(1, ...zoneDurationsS);
   const figureWidth = Math.ceil(measureFigureWidth(formatDuration(maxDurationS), FIGURE_SIZE));
   const outsideZones = joinDetails([
-    belowZonesS >= 1 && `Below Z1 ${formatDuration(belowZonesS)}`,
-    noSignalS >= 1 && `No heart rate ${formatDuration(noSignalS)}`,
+    belowZonesS >= 1 && `${formatDuration(belowZonesS)} below Z1`,
+    noSignalS >= 1 && `${formatDuration(noSignalS)} without heart rate`,
   ]);
   return (
     <View className="gap-2.5">

@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { pressControl } from '@/tests/fixtures/app';
 import { build2kRecord } from '@/tests/fixtures/efforts';
+import { deleteOpenWorkout } from '@/tests/fixtures/history';
 import { launchInsights } from '@/tests/fixtures/insights';
 import { buildRecord } from '@/tests/fixtures/workouts';
 
@@ -13,8 +14,7 @@ const records = [
 async function delete5kFromHistory() {
   await pressControl('History', 'tab');
   await pressControl('5,000 m');
-  await pressControl('Delete this row');
-  await pressControl('Delete');
+  await deleteOpenWorkout();
 }
 
 test('removes a deleted workout from History', async () => {
@@ -23,6 +23,7 @@ test('removes a deleted workout from History', async () => {
   await delete5kFromHistory();
 
   expect(screen.getByRole('button', { name: '2,000 m' })).toBeOnTheScreen();
+  expect(screen.getByText('1 row · 2,000 m')).toBeOnTheScreen();
   expect(screen.queryByText('5,000 m')).not.toBeOnTheScreen();
 });
 
@@ -36,4 +37,5 @@ test('subtracts a deleted workout from Trends', async () => {
   expect(screen.getByLabelText('Metres 2,000, last week 0')).toBeOnTheScreen();
   expect(screen.getByLabelText('Time 7:10, last week 0:00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sessions 1, last week 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Average split 1:47\.5,/)).toBeOnTheScreen();
 });

@@ -3,29 +3,20 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { EffortFigures } from '@/components/insights/bests/EffortFigures';
-import { EffortRow } from '@/components/insights/bests/EffortRow';
-import {
-  formatEffortScope,
-  formatImprovement,
-  formatStandardName,
-} from '@/components/insights/bests/formatEffort';
+import { formatEffortScope, formatStandardName } from '@/components/insights/bests/formatEffort';
 import { ProgressionCard } from '@/components/insights/bests/ProgressionCard';
+import { ProgressionList } from '@/components/insights/bests/ProgressionList';
 import { QueryContent } from '@/components/insights/QueryContent';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ListSection } from '@/components/ui/list-section';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { RaceButton } from '@/components/workout-builder/RaceButton';
 import { useBestProgression } from '@/lib/hooks/useBestProgression';
 import type { EffortKey, PersonalBest } from '@/types/analysis';
 import { formatWorkoutStart } from '@/utils/localTime';
-
-function openWorkout({ workout }: PersonalBest): void {
-  router.navigate(`/workout/${workout.id}`);
-}
 
 function CurrentBestCard({ best }: { best: PersonalBest }): ReactElement {
   const scope = formatEffortScope(best);
@@ -41,7 +32,7 @@ function CurrentBestCard({ best }: { best: PersonalBest }): ReactElement {
           variant="secondary"
           label="Open this row"
           className="grow px-3"
-          onPress={() => openWorkout(best)}
+          onPress={() => router.navigate(`/workout/${best.workout.id}`)}
         />
         <RaceButton workout={best.workout} variant="primary" className="grow px-3" />
       </View>
@@ -56,7 +47,7 @@ export function BestDetail({ effortKey }: { effortKey: EffortKey }): ReactElemen
   function renderProgression(progression: PersonalBest[]): ReactElement {
     if (progression.length === 0) {
       return (
-        <EmptyHistory
+        <EmptyState
           icon={Trophy}
           title={`No best ${name} yet`}
           message="Row one on its own or inside a longer row."
@@ -67,19 +58,7 @@ export function BestDetail({ effortKey }: { effortKey: EffortKey }): ReactElemen
       <ScrollContent>
         <CurrentBestCard best={progression[0]} />
         <ProgressionCard progression={progression} />
-        {progression.length > 1 && (
-          <ListSection title="Every best along the way">
-            {progression.map((best) => (
-              <EffortRow
-                key={best.workout.id}
-                best={best}
-                title={formatWorkoutStart(best.workout, 'd MMM yyyy')}
-                detail={formatImprovement(best)}
-                onPress={() => openWorkout(best)}
-              />
-            ))}
-          </ListSection>
-        )}
+        {progression.length > 1 && <ProgressionList progression={progression} />}
       </ScrollContent>
     );
   }

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { PersonalBest } from '@/types/analysis';
 import { joinDetails } from '@/utils/format';
+import { preventLineBreaks } from '@/utils/preventLineBreaks';
 
 interface EffortRowProps {
   best: PersonalBest;
@@ -33,7 +34,7 @@ export function EffortRow({
   onPress,
 }: EffortRowProps): ReactElement {
   const { isNarrow } = useWindowLayout();
-  const details = [formatEffortPace(best), detail];
+  const details = [formatEffortPace(best), detail ?? ''].map(preventLineBreaks);
   const captionLines = [...(isNarrow ? details : [joinDetails(details)]), formatEffortScope(best)];
   const selectionClass = isSelected ? 'text-accent' : undefined;
   return (
@@ -52,7 +53,7 @@ export function EffortRow({
         </View>
         <Text variant="caption">{captionLines.filter(Boolean).join('\n')}</Text>
       </View>
-      <Figure size={isNarrow ? 24 : 28} className={selectionClass}>
+      <Figure size={28} className={selectionClass}>
         {formatEffortValue(best)}
       </Figure>
       <Icon icon={ChevronRight} color={isSelected ? 'accent' : 'muted-foreground'} size={18} />

@@ -1,9 +1,8 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
-import { type ChartAxis, DISTANCE_AXIS, DURATION_AXIS } from '@/components/charts/axes';
+import { DISTANCE_AXIS, DURATION_AXIS } from '@/components/charts/axes';
 import { LineChart } from '@/components/charts/LineChart';
+import { selectDateScale } from '@/components/insights/bests/dateScale';
 import {
   formatEffortDate,
   formatEffortValue,
@@ -17,15 +16,6 @@ import { joinDetails } from '@/utils/format';
 import { toWallClock } from '@/utils/localTime';
 
 const RESULT_AXES = { distance: { ...DURATION_AXIS, isInverted: true }, time: DISTANCE_AXIS };
-
-/** Values are wall-clock days since 1970. */
-function createDateAxis(spanDays: number): ChartAxis {
-  return {
-    tickSteps: [1, 2, 7, 14, 28, 61, 91, 183, 365, 730, 1826],
-    formatTick: (day) =>
-      format(toWallClock(day * millisecondsInDay, 0), spanDays > 300 ? 'MMM yyyy' : 'd MMM'),
-  };
-}
 
 /** `progression` is newest first. */
 export function ProgressionCard({
@@ -46,9 +36,13 @@ export function ProgressionCard({
 
   const [latest] = progression;
   const bests = [...progression].reverse();
-  const points = bests.map(({ workout, value }) => ({
-    x:
-      toWallClock(workout.startedAt, latest.workout.utcOffsetMinutes).getTime() / millisecondsInDay,
+  // One offset for every workout keeps them in order.
+  const wallClocks = bests.map(({ workout }) =>
+    toWallClock(workout.startedAt, latest.workout.utcOffsetMinutes),
+  );
+  const dateScale = selectDateScale(wallClocks[0], wallClocks[wallClocks.length - 1]);
+  const points = bests.map(({ value }, index) => ({
+    x: dateScale.getPosition(wallClocks[index]),
     y: value,
   }));
   const totalImprovement = `${formatImprovement({ ...latest, previousValue: bests[0].value })} than your first`;
@@ -59,7 +53,7 @@ export function ProgressionCard({
         summary={`${bests.length} bests, from ${formatEffortValue(bests[0])} to ${formatEffortValue(latest)}`}
         height={180}
         points={points}
-        xAxis={createDateAxis(points[points.length - 1].x - points[0].x)}
+        xAxis={dateScale.axis}
         yAxis={RESULT_AXES[STANDARDS_BY_KEY[latest.key].type]}
         hasMarkers
         formatReadout={(_, index) =>

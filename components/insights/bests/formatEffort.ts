@@ -1,7 +1,6 @@
 import { getEffortPace, STANDARDS_BY_KEY } from '@/lib/analysis/effortStandards';
 import type { BestEffort, EffortKey, PersonalBest } from '@/types/analysis';
-import { formatDistance, formatPace, formatPreciseDuration } from '@/utils/format';
-import { formatWorkoutTitle } from '@/utils/formatWorkout';
+import { formatDistance, formatDuration, formatPace, formatPreciseDuration } from '@/utils/format';
 import { formatWorkoutStart, getToday, getWorkoutDate } from '@/utils/localTime';
 
 /** "2k" or "half marathon", for use inside a sentence. */
@@ -17,21 +16,21 @@ export function formatEffortValue({ key, value }: BestEffort): string {
 }
 
 export function formatEffortPace(effort: BestEffort): string {
-  return `${formatPace(getEffortPace(effort))} /500\u00a0m`;
+  return `${formatPace(getEffortPace(effort))} /500 m`;
 }
 
 export function formatEffortDate({ workout }: PersonalBest): string {
   return getWorkoutDate(workout) === getToday()
     ? 'today'
-    : formatWorkoutStart(workout, 'd\u00a0MMM\u00a0yyyy');
+    : formatWorkoutStart(workout, 'd MMM yyyy');
 }
 
 /** Null when the effort is a whole workout. */
 export function formatEffortScope({ scope, workout }: PersonalBest): string | null {
   if (scope === 'workout') return null;
-  const title =
-    workout.type === 'justRow' ? formatDistance(workout.distanceM) : formatWorkoutTitle(workout);
-  return `Within your ${title} row`;
+  const { type, distanceM, durationS } = workout;
+  if (type === 'intervals') return 'Within an interval row';
+  return `Within your ${type === 'time' ? formatDuration(durationS) : formatDistance(distanceM)} row`;
 }
 
 /** "7.0 s faster", "1:12.4 faster" or "38 m further". Null without a previous best. */

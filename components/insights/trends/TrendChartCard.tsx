@@ -52,14 +52,14 @@ export function TrendChartCard({
     <Card className="gap-2 pt-1">
       <View>
         <View className="-mb-2 flex-row items-center justify-between">
-          <Text variant="caption" className="shrink">
+          <Text variant="caption" maxFontSizeMultiplier={1.3} className="shrink">
             {formatPeriodTitle(selectedPeriod, unit)}
           </Text>
           {children}
         </View>
-        <View accessible className="flex-row items-end gap-1.5 self-start">
+        <View accessible className="max-w-full flex-row items-end gap-1.5 self-start">
           <Figure size={isNarrow ? 44 : 54}>{formatMetric(metric, selectedPeriod)}</Figure>
-          <Text variant="caption" maxFontSizeMultiplier={1.3} className="pb-0.5">
+          <Text variant="caption" maxFontSizeMultiplier={1.3} className="shrink pb-0.5">
             {metric.getUnit(metric.getValue(selectedPeriod))}
             {isInProgress && ' so far'}
           </Text>

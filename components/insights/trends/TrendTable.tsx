@@ -10,7 +10,7 @@ import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { formatLocalDate } from '@/utils/localTime';
 
-const COLUMN_WEIGHTS = [10, 12, 12, 8, 10];
+const COLUMN_WEIGHTS = [10, 12, 12, 11, 10];
 
 interface TableRowProps {
   cells: string[];
@@ -73,7 +73,7 @@ export function TrendTable({
   return (
     <ListSection>
       <TableRow
-        cells={[unit, 'm', 'time', 'rows', '/500 m']}
+        cells={[unit, 'm', 'time', 'sessions', '/500 m']}
         textClassName="text-muted-foreground"
       />
       {rows.reverse()}

@@ -14,6 +14,7 @@ import { type TrendPage, useTrendPage } from '@/lib/hooks/useTrendPage';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import type { TrendUnit } from '@/types/analysis';
 import type { DateRange } from '@/utils/calendar';
+import { formatCount } from '@/utils/format';
 
 const UNIT_OPTIONS = [
   { value: 'week', label: 'Week' },
@@ -66,6 +67,7 @@ export function TrendsBrowser({ historyRange, subject }: TrendsBrowserProps): Re
               <PageButtons
                 pageIndex={pageIndex}
                 hasEarlierPage={historyRange.from < periods[0].from}
+                stepLabel={formatCount(periods.length, page.unit)}
                 onChange={(nextPageIndex) => showPage(unit, nextPageIndex)}
               />
             </TrendChartCard>

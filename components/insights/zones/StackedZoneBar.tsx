@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ZONE_COLORS } from '@/components/insights/ZoneBars';
+import { getWholeZoneTimes } from '@/components/insights/zones/getWholeZoneTimes';
 import { Text } from '@/components/ui/text';
-import { getZoneTimes } from '@/lib/analysis/heartRateZones';
 import { useZoneLowerBounds } from '@/lib/hooks/useZoneLowerBounds';
 import { useTheme } from '@/lib/theme/useTheme';
 import type { AnalyzedWorkout } from '@/types/analysis';
-import { formatDuration, joinDetails } from '@/utils/format';
+import { formatDuration, formatInteger, joinDetails } from '@/utils/format';
 
 function formatPart({ label, durationS }: { label: string; durationS: number }): string {
   return `${formatDuration(durationS)} ${label}`;
@@ -18,9 +18,17 @@ function formatPart({ label, durationS }: { label: string; durationS: number }):
 export function StackedZoneBar({ workout, heartRateHistogram }: AnalyzedWorkout): ReactElement {
   const { colors } = useTheme();
   const lowerBounds = useZoneLowerBounds();
-  if (heartRateHistogram === null) return <Text variant="caption">No heart rate</Text>;
+  if (heartRateHistogram === null) {
+    return (
+      <Text variant="caption">
+        {workout.avgHr === null
+          ? 'No heart rate'
+          : `Only an average was saved: ${formatInteger(workout.avgHr)} bpm`}
+      </Text>
+    );
+  }
 
-  const { zoneDurationsS, belowZonesS, noSignalS } = getZoneTimes(
+  const { zoneDurationsS, belowZonesS, noSignalS } = getWholeZoneTimes(
     [heartRateHistogram],
     workout.durationS,
     lowerBounds,

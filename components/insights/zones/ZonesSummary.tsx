@@ -5,11 +5,12 @@ import { View } from 'react-native';
 
 import type { PeriodSummaryProps } from '@/components/insights/AnalyzedWorkoutList';
 import { ZoneBars } from '@/components/insights/ZoneBars';
+import { getWholeZoneTimes } from '@/components/insights/zones/getWholeZoneTimes';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Text } from '@/components/ui/text';
-import { getZoneLowerBounds, getZoneTimes } from '@/lib/analysis/heartRateZones';
+import { getZoneLowerBounds } from '@/lib/analysis/heartRateZones';
 import { getMaxHeartRate } from '@/lib/analysis/maxHeartRate';
 import { useSettingsStore } from '@/stores/settingsStore';
 
@@ -29,7 +30,7 @@ export function ZonesSummary({ items, heading }: PeriodSummaryProps): ReactEleme
         <Text variant="description">
           {items.length === 0
             ? 'No rows in these four weeks.'
-            : 'None of these rows has heart rate. Wear your watch, or pair a chest strap with the monitor.'}
+            : 'None of these rows has heart rate stroke by stroke. Wear your watch, or pair a chest strap with the monitor.'}
         </Text>
         {items.length > 0 && (
           <Button
@@ -49,7 +50,7 @@ export function ZonesSummary({ items, heading }: PeriodSummaryProps): ReactEleme
     <Card>
       {heading}
       <ZoneBars
-        zoneTimes={getZoneTimes(histograms, durationS, lowerBounds)}
+        zoneTimes={getWholeZoneTimes(histograms, durationS, lowerBounds)}
         lowerBounds={lowerBounds}
       />
       <Divider />

@@ -3,6 +3,7 @@ import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { Scenario } from '@/scripts/screenshots/scenario';
 import { subscribeToPro } from '@/scripts/screenshots/steps/billing';
 import { injectQueryFault } from '@/scripts/screenshots/steps/database';
+import { createExtremeHistory } from '@/scripts/screenshots/steps/extremeHistory';
 import { createRecord } from '@/scripts/screenshots/steps/summaryRecords';
 import { ALL_VIEWPORTS, type ViewportName } from '@/scripts/screenshots/viewports';
 import type { WorkoutRecord } from '@/types/workout';
@@ -37,8 +38,8 @@ function reduceStrokes(record: WorkoutRecord, workoutIndex: number): WorkoutReco
   return { ...record, strokes };
 }
 
-async function saveHistory(app: AppDriver): Promise<void> {
-  await app.saveRecords(createSampleHistory(130).map(reduceStrokes));
+async function saveAndAnalyzeRecords(app: AppDriver, records: WorkoutRecord[]): Promise<void> {
+  await app.saveRecords(records);
   await app.environment.evaluate(async ({ runtime: { database } }) => {
     while (await database.getFirstAsync('SELECT 1 FROM workouts WHERE analysisVersion = 0', [])) {
       await new Promise((resolve) => setTimeout(resolve, 100));
@@ -65,6 +66,9 @@ function createScenario(
   };
 }
 
+const saveHistory: Step = (app) =>
+  saveAndAnalyzeRecords(app, createSampleHistory(130).map(reduceStrokes));
+const saveExtremeHistory: Step = (app) => saveAndAnalyzeRecords(app, createExtremeHistory());
 const saveOneWorkout: Step = (app) => app.saveRecords(createSampleHistory(1));
 
 export const scenarios: Scenario[] = [
@@ -90,6 +94,11 @@ export const scenarios: Scenario[] = [
     setUp: saveOneWorkout,
     interact: (app) => app.pressControl(/^1k/),
   }),
+  createScenario('Bests', 'ten-years', {
+    setUp: saveExtremeHistory,
+    interact: (app) => app.pressControl(/^Marathon/),
+    viewports: ['fullLength', 'smallPhone'],
+  }),
   createScenario('Bests', 'loading', {
     setUp: (app) => injectQueryFault(app, 'bestEfforts', 'hang'),
   }),
@@ -110,6 +119,16 @@ export const scenarios: Scenario[] = [
     },
     viewports: ['fullLength'],
   }),
+  createScenario('Trends', 'longest', {
+    setUp: saveExtremeHistory,
+    async interact(app) {
+      await app.pressControl('Month', 'radio');
+      await app.page.getByText('month', { exact: true }).scrollIntoViewIfNeeded();
+    },
+    viewports: ['phone', 'smallPhone', 'largeText'],
+  }),
+  createScenario('Trends', 'one-row', { setUp: saveOneWorkout }),
+  createScenario('Zones', 'no-strokes', { setUp: saveExtremeHistory }),
   createScenario('Zones', 'no-heart-rate', {
     setUp: (app) => app.saveRecords([createRecord({ startedAt: Date.now(), hasHeartRate: false })]),
     interact: (app) => app.waitForText('No heart rate'),
