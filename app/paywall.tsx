@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { PaywallScreen } from '@/components/paywall/PaywallScreen';
-
-export default function PaywallRoute(): ReactElement {
-  return <PaywallScreen />;
-}
+export { PaywallScreen as default } from '@/components/paywall/PaywallScreen';

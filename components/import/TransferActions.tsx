@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -12,12 +11,6 @@ interface TransferActionsProps {
   progress: TransferProgress;
   flow: ConnectionFlow;
   runner: TransferRunner;
-}
-
-function CancelButton({ runner }: { runner: TransferRunner }): ReactElement {
-  // The system suspends the app when the screen locks, which would interrupt the transfer.
-  useKeepAwake('transfer', { suppressDeactivateWarnings: true });
-  return <Button variant="secondary" label="Cancel" onPress={() => runner.cancel()} />;
 }
 
 export function TransferActions({
@@ -37,7 +30,8 @@ export function TransferActions({
     runner.reset();
   }
 
-  if (progress.status === 'running') return <CancelButton runner={runner} />;
+  if (progress.status === 'running')
+    return <Button variant="secondary" label="Cancel" onPress={() => runner.cancel()} />;
   if (progress.status === 'completed') {
     return (
       <>

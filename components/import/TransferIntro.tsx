@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { OtherTransferLink } from '@/components/import/OtherTransferLink';
 import type { Transfer, TransferRunner } from '@/components/import/transfer';
 import { UNAVAILABLE_TEXT } from '@/components/settings/connections/connectionText';
 import type { ConnectionFlow } from '@/components/settings/connections/useConnectionFlow';
@@ -44,6 +45,7 @@ export function TransferIntro({
         message={`This copy of Pacelane can’t connect to your ${name}. Everything else works as usual.`}
       >
         <Button variant="secondary" label="Go back" onPress={navigateBack} />
+        <OtherTransferLink transfer={transfer} />
       </EmptyState>
     );
   }
@@ -64,6 +66,7 @@ export function TransferIntro({
           ? joinDetails([`From your ${name}`, status.accountLabel])
           : 'Your new rows will be sent there too. You can turn that off in Apps & Devices.'}
       </Text>
+      <OtherTransferLink transfer={transfer} />
     </EmptyState>
   );
 }

@@ -6,6 +6,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Transfer, TransferProgress } from '@/components/import/transfer';
+import {
+  describeFailure,
+  describeProgress,
+  describeResult,
+} from '@/components/import/transferText';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -13,7 +18,7 @@ import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import type { ColorToken } from '@/lib/theme/tokens';
-import { formatCount, formatInteger } from '@/utils/format';
+import { formatInteger } from '@/utils/format';
 
 interface TransferProgressCardProps {
   transfer: Transfer;
@@ -25,20 +30,6 @@ interface StatusDescription {
   color: ColorToken;
   title: string;
   message: string;
-}
-
-function describeFailure(errorKind: TransferProgress['errorKind'], sourceName: string): string {
-  if (errorKind === 'reconnect') return `You’re signed out of your ${sourceName}.`;
-  if (errorKind === 'storage')
-    return 'A row couldn’t be saved. Free some space on this device, then resume.';
-  if (errorKind === 'rejected') return `Your ${sourceName} refused the request. Try again later.`;
-  return `Your ${sourceName} couldn’t be reached. The rows added so far are saved.`;
-}
-
-function describeResult(addedCount: number): string {
-  return addedCount === 0
-    ? 'There were no new rows to add.'
-    : `${formatCount(addedCount, 'row')} added to your History.`;
 }
 
 function describeStatus(
@@ -53,14 +44,14 @@ function describeStatus(
         icon: CircleCheck,
         color: 'success',
         title: `${action} finished`,
-        message: describeResult(progress.addedCount),
+        message: describeResult(progress),
       };
     case 'failed':
       return {
         icon: TriangleAlert,
         color: 'destructive',
         title: `${action} interrupted`,
-        message: describeFailure(progress.errorKind, sourceName),
+        message: describeFailure(progress, sourceName),
       };
     case 'cancelled':
       return {
@@ -74,7 +65,7 @@ function describeStatus(
         icon,
         color: 'accent',
         title: `${action} in progress`,
-        message: 'It carries on if you go back.',
+        message: 'You can go back, but keep Pacelane open.',
       };
   }
 }
@@ -108,9 +99,7 @@ export function TransferProgressCard({
             fraction={totalCount ? processedCount / totalCount : 0}
           />
           <Text variant="caption" isTabular>
-            {totalCount === null
-              ? 'Looking for rows…'
-              : `${formatInteger(processedCount)} of ${formatCount(totalCount, 'row')}`}
+            {describeProgress(progress)}
           </Text>
         </View>
       )}

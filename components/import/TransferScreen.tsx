@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { OtherTransferLink } from '@/components/import/OtherTransferLink';
 import type { Transfer, TransferProgress, TransferRunner } from '@/components/import/transfer';
 import { TransferActions } from '@/components/import/TransferActions';
 import { TransferIntro } from '@/components/import/TransferIntro';
@@ -52,14 +54,18 @@ function TransferContent({
     return (
       <EmptyState icon={transfer.icon} title="No rows found" message={transfer.emptyMessage}>
         <Button label="Look again" onPress={() => runner.start()} />
+        <OtherTransferLink transfer={transfer} />
       </EmptyState>
     );
   }
   return (
     <>
-      <TransferProgressCard transfer={transfer} progress={progress} />
+      <Animated.View entering={FadeIn}>
+        <TransferProgressCard transfer={transfer} progress={progress} />
+      </Animated.View>
       <TransferActions transfer={transfer} progress={progress} flow={flow} runner={runner} />
       {children}
+      <EarlierWorkoutsDialog status={status} flow={flow} />
     </>
   );
 }

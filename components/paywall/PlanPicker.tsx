@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { PlanOption } from '@/components/paywall/PlanOption';
-import { describeRenewalTerms, STORE_NAMES } from '@/components/paywall/subscriptionText';
+import { describeRenewalTerms } from '@/components/paywall/subscriptionText';
 import type { PurchaseFlow } from '@/components/paywall/usePurchaseFlow';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -11,10 +11,10 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { calculateYearlySavingPercent } from '@/lib/billing/products';
 import { useBillingProducts } from '@/lib/hooks/useBillingProducts';
-import { useRuntime } from '@/lib/hooks/useRuntime';
+import { useStoreName } from '@/lib/hooks/useStoreName';
 
 export function PlanPicker({ flow }: { flow: PurchaseFlow }): ReactElement {
-  const storeName = STORE_NAMES[useRuntime().services.device.platform];
+  const storeName = useStoreName();
   const { data: products, isFetching, isError, refetch } = useBillingProducts();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 

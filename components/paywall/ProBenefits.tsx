@@ -17,7 +17,7 @@ const BENEFITS = [
     title: 'Five more live pages',
     detail: 'Watts, heart rate, pace, force and energy',
   },
-  { icon: Trophy, title: 'Personal bests', detail: 'At every distance and time, even mid-row' },
+  { icon: Trophy, title: 'Personal bests', detail: '500 m to marathon, and 1 to 60 minutes' },
   {
     icon: ChartColumn,
     title: 'Trends, zones and pacing',

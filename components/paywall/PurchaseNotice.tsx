@@ -16,13 +16,13 @@ const NOTICES: Partial<Record<PurchaseStatus, ComponentProps<typeof Notice>>> = 
     icon: Info,
     tone: 'neutral',
     title: 'Purchase cancelled',
-    message: 'You have not been charged.',
+    message: 'You haven’t been charged.',
   },
   purchaseFailed: {
     icon: TriangleAlert,
     tone: 'destructive',
     title: 'The purchase didn’t go through',
-    message: 'Check your payment method and try again.',
+    message: 'Check your connection and payment method, then try again.',
   },
   nothingToRestore: {
     icon: Info,

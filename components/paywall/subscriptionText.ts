@@ -2,15 +2,9 @@ import { format } from 'date-fns/format';
 
 import { getBillingPeriod } from '@/lib/billing/products';
 import type { BillingPeriod, Entitlement, Product } from '@/types/billing';
-import type { DeviceInfo } from '@/types/services';
 import { joinDetails } from '@/utils/format';
 
 export const PLAN_NAMES: Record<BillingPeriod, string> = { year: 'Yearly', month: 'Monthly' };
-
-export const STORE_NAMES: Record<DeviceInfo['platform'], string> = {
-  ios: 'the App Store',
-  android: 'Google Play',
-};
 
 /** For an active or suspended subscription. */
 export function describeSubscription(entitlement: Entitlement): string {

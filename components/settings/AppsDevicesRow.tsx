@@ -3,8 +3,8 @@ import Cable from 'lucide-react-native/icons/cable';
 import type { ReactElement } from 'react';
 
 import { needsAttention } from '@/components/settings/connections/connectionText';
-import { useConnectionStatuses } from '@/components/settings/connections/useConnectionStatuses';
 import { ListRow } from '@/components/ui/list-row';
+import { useConnectionStatuses } from '@/lib/hooks/useConnectionStatuses';
 
 export function AppsDevicesRow(): ReactElement {
   const hasProblem = Object.values(useConnectionStatuses()).some(
@@ -14,7 +14,7 @@ export function AppsDevicesRow(): ReactElement {
     <ListRow
       icon={Cable}
       title="Apps & Devices"
-      subtitle={hasProblem ? 'Some rows aren’t being sent' : 'Monitor, watch, Logbook, backup'}
+      subtitle={hasProblem ? 'Some rows aren’t being sent' : 'Monitor, heart rate, Logbook, backup'}
       isSubtitleError={hasProblem}
       onPress={() => router.navigate('/apps-devices')}
     />

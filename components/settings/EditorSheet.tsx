@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { Button } from '@/components/ui/button';
@@ -23,14 +22,9 @@ export function EditorSheet({
 }: EditorSheetProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function confirmDiscard(): void {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
   return (
     <>
-      <Sheet title={title} onClose={hasChanges ? confirmDiscard : onClose}>
+      <Sheet title={title} onClose={hasChanges ? () => setIsConfirming(true) : onClose}>
         {children}
         <Button label="Save" onPress={() => onSave()} />
       </Sheet>

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 
@@ -8,8 +9,24 @@ import { getToday } from '@/utils/localTime';
 
 export function MonitorLogRow(): ReactElement {
   const { monitor, services } = useRuntime();
+  const sharing = useMutation({
+    mutationFn: (content: string) =>
+      services.shareSheet.shareFile({
+        fileName: `pacelane-monitor-log-${getToday()}.jsonl`,
+        mimeType: 'text/plain',
+        content,
+      }),
+    onError: () =>
+      showToast({
+        type: 'error',
+        title: 'Couldn’t share the log',
+        message: 'Check that there is free space, then try again.',
+      }),
+  });
 
   function shareLog(): void {
+    // Android rejects a second request while the share sheet is opening.
+    if (sharing.isPending) return;
     const content = monitor.getLogText();
     if (content === '') {
       showToast({
@@ -19,19 +36,7 @@ export function MonitorLogRow(): ReactElement {
       });
       return;
     }
-    services.shareSheet
-      .shareFile({
-        fileName: `pacelane-monitor-log-${getToday()}.jsonl`,
-        mimeType: 'text/plain',
-        content,
-      })
-      .catch(() =>
-        showToast({
-          type: 'error',
-          title: 'Couldn’t share the log',
-          message: 'Check that there is free space, then try again.',
-        }),
-      );
+    sharing.mutate(content);
   }
 
   return (

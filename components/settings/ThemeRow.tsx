@@ -17,7 +17,7 @@ export function ThemeRow(): ReactElement {
   const updateSettings = useUpdateSettings();
   return (
     <View className="pb-4">
-      <ListRow icon={SunMoon} title="Theme" subtitle="Always dark while you row" />
+      <ListRow icon={SunMoon} title="Theme" subtitle="The rowing screen is always dark" />
       <SegmentedControl
         label="Theme"
         options={THEME_OPTIONS}

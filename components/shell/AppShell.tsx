@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { TransferEffects } from '@/components/import/TransferEffects';
 import { LiveNavigator } from '@/components/live/LiveNavigator';
 import { LiveWorkoutEffects } from '@/components/live/LiveWorkoutEffects';
 import { AppTheme } from '@/components/shell/AppTheme';
@@ -33,6 +34,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
             <LiveNavigator />
             <LiveWorkoutEffects />
             <SyncToasts />
+            <TransferEffects />
             <PortalHost />
             {!isLiveVisible && <ToastHost />}
           </WorkoutSenderProvider>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { RemoteCopyNotes } from '@/components/sync/RemoteCopyNotes';
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { FieldError } from '@/components/ui/field-error';
 import { Switch } from '@/components/ui/switch';
@@ -35,20 +36,14 @@ function OpenDialog({ workout, onClose, onDeleted }: DeleteWorkoutDialogProps): 
     return destination === 'cloud' || (destination === 'logbook' && removeFromLogbook);
   }
 
-  function listCopyNames(predicate: (delivery: Delivery) => boolean): string[] {
-    return deliveries
-      .filter((delivery) => delivery.mayHaveCopy && predicate(delivery))
-      .map(({ destination }) => destinations[destination].name);
-  }
-
-  const hasLogbookCopy = deliveries.some(
-    ({ destination, mayHaveCopy }) => destination === 'logbook' && mayHaveCopy,
-  );
-  const removedNames = [`this ${deviceNoun}`, ...listCopyNames(isRemoved)];
-  const deferredNames = listCopyNames((delivery) => isRemoved(delivery) && !delivery.isEnabled);
-  const keptNames = listCopyNames(
-    (delivery) => !isRemoved(delivery) && Boolean(delivery.job?.remoteId),
-  );
+  const copies = deliveries.filter(({ mayHaveCopy }) => mayHaveCopy);
+  const hasLogbookCopy = copies.some(({ destination }) => destination === 'logbook');
+  const keptCopies = copies.filter((copy) => !isRemoved(copy));
+  const removedCopies = copies.filter(isRemoved);
+  const removedNames = [
+    `this ${deviceNoun}`,
+    ...removedCopies.map(({ destination }) => `your ${destinations[destination].name}`),
+  ];
   const workoutLabel = `${formatWorkoutTitle(workout)} on ${formatWorkoutStart(workout, 'd MMMM')}`;
 
   return (
@@ -70,12 +65,7 @@ function OpenDialog({ workout, onClose, onDeleted }: DeleteWorkoutDialogProps): 
           <Switch label={REMOVAL_LABEL} isOn={removeFromLogbook} onChange={setRemoveFromLogbook} />
         </View>
       )}
-      {keptNames.length > 0 && <Text variant="caption">It stays in {joinNames(keptNames)}.</Text>}
-      {deferredNames.length > 0 && (
-        <Text variant="caption">
-          It leaves {joinNames(deferredNames)} once you turn sending back on.
-        </Text>
-      )}
+      <RemoteCopyNotes keptCopies={keptCopies} removedCopies={removedCopies} />
       {deletion.isError && <FieldError message="Couldn’t delete this row. Please try again." />}
     </AlertDialog>
   );

@@ -2,8 +2,8 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useOpenPage } from '@/components/sync/useOpenPage';
 import { Button } from '@/components/ui/button';
-import { showToast } from '@/components/ui/toast';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import type { Delivery } from '@/types/sync';
 
@@ -12,19 +12,14 @@ export function RemoteCopyLinks({
 }: {
   deliveries: readonly Delivery[];
 }): ReactElement | null {
-  const { sync, services } = useRuntime();
+  const { sync } = useRuntime();
+  const openPage = useOpenPage();
   const links = deliveries.flatMap(({ destination, job }) => {
     const { shortName, getWebUrl } = sync.destinations[destination];
     const url = job?.remoteId && getWebUrl?.({ ...job, remoteId: job.remoteId });
     return url ? { url, label: `View on ${shortName}` } : [];
   });
   if (links.length === 0) return null;
-
-  function openLink(url: string): void {
-    services.authBrowser
-      .openPage(url)
-      .catch(() => showToast({ type: 'error', title: 'Couldn’t open that page' }));
-  }
 
   return (
     <View className="-mb-3 flex-row flex-wrap gap-x-5 border-t border-border pt-1">
@@ -36,7 +31,7 @@ export function RemoteCopyLinks({
           size="small"
           icon={ExternalLink}
           label={label}
-          onPress={() => openLink(url)}
+          onPress={() => openPage(url)}
           className="px-0"
         />
       ))}

@@ -13,7 +13,9 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useDeliveries } from '@/lib/hooks/useDeliveries';
 import { useDeviceNoun } from '@/lib/hooks/useDeviceNoun';
+import { useRuntime } from '@/lib/hooks/useRuntime';
 import { useIsOnline } from '@/stores/syncStore';
+import type { Delivery } from '@/types/sync';
 import type { Workout } from '@/types/workout';
 
 function SetupPrompt(): ReactElement {
@@ -34,12 +36,21 @@ function SetupPrompt(): ReactElement {
 }
 
 export function SyncStatusCard({ workout }: { workout: Workout }): ReactElement {
+  const { destinations } = useRuntime().sync;
   const { data: deliveries = [], isSuccess } = useDeliveries(workout.id);
   const deviceNoun = useDeviceNoun();
   const isOnline = useIsOnline();
-  const passiveDeliveries = deliveries.filter((delivery) => getDeliveryPrompt(delivery) === null);
-  const isWaitingForNetwork = !isOnline && deliveries.some(({ status }) => status === 'pending');
 
+  function isWaitingForNetwork({ destination, status }: Delivery): boolean {
+    const isQueued = status === 'pending' || status === 'retrying';
+    return isQueued && !isOnline && destinations[destination].requiresNetwork;
+  }
+
+  function hasPrompt(delivery: Delivery): boolean {
+    return !isWaitingForNetwork(delivery) && getDeliveryPrompt(delivery) !== null;
+  }
+
+  const passiveDeliveries = deliveries.filter((delivery) => !hasPrompt(delivery));
   return (
     <Card>
       <View className="flex-row items-center gap-2">
@@ -55,12 +66,12 @@ export function SyncStatusCard({ workout }: { workout: Workout }): ReactElement 
           ))}
         </View>
       )}
-      {isWaitingForNetwork && (
+      {deliveries.some(isWaitingForNetwork) && (
         <Text variant="caption">
           You’re offline. This row will be sent when you’re back online.
         </Text>
       )}
-      {deliveries.map((delivery) => (
+      {deliveries.filter(hasPrompt).map((delivery) => (
         <DeliveryPromptRow key={delivery.destination} workoutId={workout.id} delivery={delivery} />
       ))}
       {isSuccess && deliveries.length === 0 && <SetupPrompt />}

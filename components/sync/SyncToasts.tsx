@@ -24,9 +24,10 @@ function showBatchToast(jobs: readonly SyncJob[], destinations: SyncDestinations
   const action = failedJobs.some(({ errorKind }) => errorKind === 'reconnect')
     ? 'Reconnect'
     : 'Retry';
+  const isRemoval = failedJobs.every(({ operation }) => operation === 'remove');
   showToast({
     type: 'error',
-    title: `Couldn’t send to ${names}`,
+    title: isRemoval ? `Couldn’t remove a row from ${names}` : `Couldn’t send to ${names}`,
     message: `${action} in Apps & Devices.`,
   });
 }

@@ -5,7 +5,10 @@ import { showToast } from '@/components/ui/toast';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import { queryKeys } from '@/lib/queryKeys';
 import { SyncError } from '@/lib/sync/syncError';
+import { useIsOnline } from '@/stores/syncStore';
 import type { DestinationId } from '@/types/sync';
+
+const OFFLINE_ADVICE = 'You’re offline. Go online and try again.';
 
 /** Each action resolves to whether it succeeded, and reports its own failure in a toast. */
 interface ConnectionActions {
@@ -30,6 +33,7 @@ function getFailureAdvice(error: unknown, requiresNetwork: boolean): string {
 export function useConnectionActions(destinationId: DestinationId): ConnectionActions {
   const { sync } = useRuntime();
   const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   const [isConnecting, setIsConnecting] = useState(false);
   const { name, requiresNetwork } = sync.destinations[destinationId];
 
@@ -51,15 +55,18 @@ export function useConnectionActions(destinationId: DestinationId): ConnectionAc
     }
   }
 
+  const connectFailureTitle = `Couldn’t connect ${name}`;
   const sendFailureTitle = `Couldn’t send to ${name}`;
   return {
     isConnecting,
     async connect() {
+      // Offline, the sign-in page would open only to show the browser's own error.
+      if (requiresNetwork && !isOnline) {
+        showToast({ type: 'error', title: connectFailureTitle, message: OFFLINE_ADVICE });
+        return false;
+      }
       setIsConnecting(true);
-      const isConnected = await awaitCommand(
-        sync.connect(destinationId),
-        `Couldn’t connect ${name}`,
-      );
+      const isConnected = await awaitCommand(sync.connect(destinationId), connectFailureTitle);
       setIsConnecting(false);
       return isConnected;
     },

@@ -19,7 +19,7 @@ const WATCH_TEXT = {
   android: {
     name: 'Wear OS watch',
     notPaired: 'None paired · Pair one with this phone and keep it nearby',
-    notInstalled: 'Not installed · Get Pacelane from the Play Store on your watch',
+    notInstalled: 'Not installed · Get Pacelane from Google Play on your watch',
   },
 };
 
@@ -29,7 +29,8 @@ function describeWatch(
 ): string {
   if (reading !== null) return `Streaming · ${reading.bpm} bpm`;
   if (availability === null) return 'Looking for your watch…';
-  if (availability === 'ready') return 'Ready · Starts when you row';
+  if (availability === 'ready')
+    return 'Ready · Starts when you row\nFirst time? Tap Start on the watch';
   return WATCH_TEXT[platform][availability];
 }
 

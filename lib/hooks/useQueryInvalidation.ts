@@ -31,10 +31,12 @@ function useInvalidationOnEvent(queryKey: QueryKey, source: EventSource): void {
 
 /** Cached queries never expire by age: they are refetched when their tables change. */
 export function useQueryInvalidation(): void {
-  const { sync, workoutAnalyzer, workoutWriter } = useRuntime();
+  const { services, sync, workoutAnalyzer, workoutWriter } = useRuntime();
   useInvalidationOnEvent(queryKeys.workouts, workoutWriter);
   useInvalidationOnEvent(queryKeys.analysis, workoutWriter);
   useInvalidationOnEvent(queryKeys.analysis, workoutAnalyzer);
   useInvalidationOnEvent(queryKeys.sync, workoutWriter);
   useInvalidationOnEvent(queryKeys.sync, sync);
+  // The rower can install Health Connect while the app is in the background.
+  useInvalidationOnEvent(queryKeys.sync, services.lifecycle);
 }

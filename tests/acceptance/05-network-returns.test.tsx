@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { advanceTime } from '@/tests/fixtures/app';
 import { launchWithLogbook, row250Meters, setAirplaneMode } from '@/tests/fixtures/syncScreens';
 
-test('sends a row to the Logbook as soon as the network returns', async () => {
+test('sends a workout to the Logbook as soon as the network returns', async () => {
   const app = await launchWithLogbook();
   await setAirplaneMode(app, true);
   await row250Meters(app);

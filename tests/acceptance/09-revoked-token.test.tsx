@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { advanceTime, pressControl } from '@/tests/fixtures/app';
 import { launchWithLogbook, row250Meters } from '@/tests/fixtures/syncScreens';
 
-async function finishRowWithRevokedToken() {
+async function finishWorkoutWithRevokedToken() {
   const app = await launchWithLogbook();
   app.services.logbookApi.oauth.revokeTokens();
   await row250Meters(app);
@@ -12,14 +12,14 @@ async function finishRowWithRevokedToken() {
 }
 
 test('fails with Reconnect when the Logbook token is revoked', async () => {
-  await finishRowWithRevokedToken();
+  await finishWorkoutWithRevokedToken();
 
   expect(screen.getByText('Logbook failed: signed out')).toBeOnTheScreen();
   expect(screen.getByText('Reconnect')).toBeOnTheScreen();
 });
 
-test('sends the row after reconnecting', async () => {
-  const app = await finishRowWithRevokedToken();
+test('sends the workout after reconnecting', async () => {
+  const app = await finishWorkoutWithRevokedToken();
 
   await pressControl('Reconnect, Logbook');
 

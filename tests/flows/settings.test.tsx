@@ -1,8 +1,6 @@
-import { act, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 
-import { UNREADABLE_BACKUPS } from '@/dev/cloud/sampleBackups';
-import { setHealthAccess } from '@/dev/health/healthControls';
-import { encodeBackup } from '@/lib/export/backupFile';
 import {
   advanceTime,
   createTestServices,
@@ -12,40 +10,9 @@ import {
   openRoute,
   pressControl,
   relaunchApp,
-  waitForIdle,
 } from '@/tests/fixtures/app';
-import { listAllWorkouts } from '@/tests/fixtures/database';
 import { launchConnectedApp } from '@/tests/fixtures/rowing';
-import { buildRecord } from '@/tests/fixtures/workouts';
-
-const EARLIER_RECORDS = [
-  buildRecord({ startedAt: Date.parse('2027-01-05T07:00:00Z') }),
-  buildRecord({ startedAt: Date.parse('2027-01-06T07:00:00Z') }),
-];
-
-function getName(app, destinationId) {
-  return app.runtime.sync.destinations[destinationId].name;
-}
-
-async function launchAndConnect(destinationId, options = {}) {
-  const app = await launchApp({ path: '/apps-devices', ...options });
-  await pressControl(`Connect ${getName(app, destinationId)}`);
-  return app;
-}
-
-async function waitForBackgroundWork() {
-  await advanceTime(10_000);
-  await waitForIdle();
-}
-
-async function saveNewWorkout(app) {
-  await act(() => app.runtime.workoutWriter.saveWorkout(buildRecord(), { needsSyncJobs: true }));
-  await waitForBackgroundWork();
-}
-
-function createServicesWithoutKeys() {
-  return { ...createTestServices(), clientKeys: { logbook: null, strava: null } };
-}
+import { launchAndConnect } from '@/tests/fixtures/syncScreens';
 
 describe('Settings', () => {
   test.each([
@@ -93,6 +60,20 @@ describe('Settings', () => {
     expect(app.runtime.settings.getState().defaultTargetPace).toBe(120);
   });
 
+  test('names the range when Save is pressed while an invalid pace has the focus', async () => {
+    await launchApp({ path: '/settings', settings: { defaultTargetPace: 120 } });
+    await pressControl(/^Default target pace/);
+    const paceInput = screen.getByLabelText('Target pace');
+    // On a device, dismissing the keyboard blurs the input.
+    jest.spyOn(Keyboard, 'dismiss').mockImplementationOnce(() => fireEvent(paceInput, 'blur'));
+    fireEvent(paceInput, 'focus');
+    await fillField('Target pace', '0:30');
+
+    await pressControl('Save');
+
+    expect(screen.getByText(/1:00.* to 5:00/)).toBeOnTheScreen();
+  });
+
   test("shares the monitor's packets through the share sheet", async () => {
     const app = await launchConnectedApp();
     await advanceTime(2000);
@@ -106,6 +87,18 @@ describe('Settings', () => {
     });
   });
 
+  test('opens one share sheet on a double tap', async () => {
+    const app = await launchConnectedApp({ path: '/settings' });
+    const shareFile = jest
+      .spyOn(app.services.shareSheet, 'shareFile')
+      .mockReturnValue(new Promise(() => undefined));
+
+    await pressControl(/^Share monitor log/);
+    await pressControl(/^Share monitor log/);
+
+    expect(shareFile).toHaveBeenCalledTimes(1);
+  });
+
   test('explains that there is no monitor log before a connection', async () => {
     await launchApp({ path: '/settings' });
 
@@ -115,126 +108,17 @@ describe('Settings', () => {
   });
 });
 
-describe('Apps & Devices connections', () => {
-  test('leads from the monitor row to Connect', async () => {
-    await launchApp({ path: '/apps-devices' });
+describe('text pages', () => {
+  test.each([
+    ['/privacy', 'ios', /Google|Android|Health Connect/],
+    ['/privacy', 'android', /Apple|iCloud|App Store/],
+    ['/terms', 'ios', /Google/],
+    ['/terms', 'android', /App Store/],
+  ])('%s on %s names no service of the other platform', async (path, platform, unexpectedText) => {
+    await launchApp({ path, services: createTestServices({ platform }) });
 
-    await pressControl(/^Rowing monitor/);
-
-    expect(screen).toHavePathname('/connect');
-  });
-
-  test('shows the account after connecting', async () => {
-    await launchAndConnect('logbook');
-
-    expect(screen.getByText('sam_rows · Connected')).toBeOnTheScreen();
-  });
-
-  test('sends earlier workouts when the rower agrees', async () => {
-    await launchAndConnect('logbook', { records: EARLIER_RECORDS });
-
-    await pressControl('Send 2 rows');
-    await waitForBackgroundWork();
-
-    expect(screen.getByText('sam_rows · All rows sent')).toBeOnTheScreen();
-  });
-
-  test('sends no earlier workout when the rower declines', async () => {
-    const app = await launchAndConnect('cloud', { records: EARLIER_RECORDS });
-
-    await pressControl('Only new rows');
-    await waitForBackgroundWork();
-
-    expect(app.services.cloud.filesById.size).toBe(0);
-  });
-
-  test('sends declined workouts later from the details', async () => {
-    const app = await launchAndConnect('cloud', { records: EARLIER_RECORDS });
-    await pressControl('Only new rows');
-    await pressControl(getName(app, 'cloud'));
-
-    await pressControl('Send 2 earlier rows');
-    await waitForBackgroundWork();
-
-    expect(app.services.cloud.filesById.size).toBe(2);
-  });
-
-  test('writes a new workout to the health store', async () => {
-    const app = await launchAndConnect('health');
-
-    await saveNewWorkout(app);
-
-    expect(screen.getByText('All rows sent')).toBeOnTheScreen();
-  });
-
-  test('says where to grant health access after a refusal', async () => {
-    const services = createTestServices();
-    setHealthAccess(services.healthStore.controls, false);
-
-    await launchAndConnect('health', { services });
-
-    expect(screen.getByText(/then Pacelane, and/)).toBeOnTheScreen();
-  });
-
-  test('asks about a workout saved while the switch was off', async () => {
-    const app = await launchAndConnect('cloud');
-    await pressControl(getName(app, 'cloud'), 'switch');
-    await saveNewWorkout(app);
-
-    await pressControl(getName(app, 'cloud'), 'switch');
-
-    expect(screen.getByRole('button', { name: 'Send 1 row' })).toBeOnTheScreen();
-  });
-
-  test('backs up the waiting workout after Reconnect', async () => {
-    const app = await launchAndConnect('cloud');
-    app.services.cloud.controls.setState({ isSignedOut: true });
-    await saveNewWorkout(app);
-    app.services.cloud.controls.setState({ isSignedOut: false });
-
-    await pressControl(`Reconnect ${getName(app, 'cloud')}`);
-
-    expect(screen.getByText(/1 row · today 07:00$/)).toBeOnTheScreen();
-  });
-
-  test('flags a rejected sign-in on the Settings tab', async () => {
-    const app = await launchAndConnect('logbook');
-    app.services.logbookApi.oauth.revokeTokens();
-    await saveNewWorkout(app);
-
-    await openRoute('/settings');
-
-    expect(screen.getByText('Some rows aren’t being sent')).toBeOnTheScreen();
-  });
-
-  test('offers Connect again after a confirmed disconnection', async () => {
-    await launchAndConnect('sharing');
-    await pressControl('Strava');
-    await pressControl('Disconnect');
-
-    await pressControl('Disconnect');
-
-    expect(screen.getByRole('button', { name: 'Connect Strava' })).toBeOnTheScreen();
-  });
-
-  test('says that the Logbook can forward to Strava when both are connected', async () => {
-    await launchAndConnect('logbook');
-
-    await pressControl('Connect Strava');
-
-    expect(screen.getByText(/Logbook can forward rows to Strava/)).toBeOnTheScreen();
-  });
-
-  test('marks the Logbook and Strava as unavailable in a build without keys', async () => {
-    await launchApp({ path: '/apps-devices', services: createServicesWithoutKeys() });
-
-    expect(screen.getAllByText('Not available in this build')).toHaveLength(2);
-  });
-
-  test('says that the iCloud backup omits heart rate', async () => {
-    await launchApp({ path: '/apps-devices', services: createTestServices({ platform: 'ios' }) });
-
-    expect(screen.getByText(/iCloud backup leaves out heart rate/)).toBeOnTheScreen();
+    expect(screen).toHavePathname(path);
+    expect(screen.queryAllByText(unexpectedText)).toHaveLength(0);
   });
 });
 
@@ -316,142 +200,5 @@ describe('Apps & Devices profile', () => {
     await pressControl('Done');
 
     expect(screen.getByText('180.8 lb · heavyweight')).toBeOnTheScreen();
-  });
-});
-
-describe('Logbook import', () => {
-  /** The Logbook holds 9 RowErg results and 1 SkiErg result. */
-  async function openImport() {
-    const app = await launchAndConnect('logbook', { path: '/import' });
-    app.services.logbookApi.addEarlierSeasons(10);
-    return app;
-  }
-
-  async function runImport(buttonName = 'Import my rows') {
-    await pressControl(buttonName);
-    await waitForBackgroundWork();
-  }
-
-  test('ends with the number of workouts added', async () => {
-    await openImport();
-
-    await runImport();
-
-    expect(screen.getByText('9 rows added to your History.')).toBeOnTheScreen();
-  });
-
-  test('gives the reason for a skipped result', async () => {
-    await openImport();
-
-    await runImport();
-
-    expect(screen.getByText('Not on a RowErg')).toBeOnTheScreen();
-  });
-
-  test('counts every workout as already here on a second import', async () => {
-    await openImport();
-    await runImport();
-
-    await runImport('Import again');
-
-    expect(screen.getByLabelText('9 Already here')).toBeOnTheScreen();
-  });
-
-  test('can be cancelled while the Logbook hangs', async () => {
-    const app = await openImport();
-    app.services.network.setFault('logbook', 'hang');
-    await pressControl('Import my rows');
-
-    await pressControl('Cancel');
-
-    expect(screen.getByText('Import cancelled')).toBeOnTheScreen();
-  });
-
-  test('resumes after a failure', async () => {
-    const app = await openImport();
-    app.services.network.setFault('logbook', 'fail');
-    await runImport();
-    app.services.network.setFault('logbook', null);
-
-    await runImport('Resume');
-
-    expect(screen.getByLabelText('9 Added')).toBeOnTheScreen();
-  });
-
-  test('resumes after Reconnect', async () => {
-    const app = await openImport();
-    app.services.logbookApi.oauth.revokeTokens();
-    await runImport();
-
-    await runImport('Reconnect');
-
-    expect(screen.getByLabelText('9 Added')).toBeOnTheScreen();
-  });
-
-  test('cannot be started offline', async () => {
-    const app = await openImport();
-
-    act(() => app.services.network.setAirplaneMode(true));
-    await waitForIdle();
-
-    expect(screen.getByRole('button', { name: 'Import my rows' })).toBeDisabled();
-  });
-
-  test('is unavailable in a build without keys', async () => {
-    await launchApp({ path: '/import', services: createServicesWithoutKeys() });
-
-    expect(screen.getByText('Not available in this build')).toBeOnTheScreen();
-  });
-
-  test('leads to History when it has finished', async () => {
-    await openImport();
-    await runImport();
-
-    await pressControl('Go to History');
-
-    expect(screen).toHavePathname('/history');
-  });
-});
-
-describe('Restore', () => {
-  const BACKUP_FILES = EARLIER_RECORDS.map((record) => ({
-    name: `${record.workout.id}.json`,
-    content: encodeBackup({ record, remoteCopies: [] }),
-  }));
-
-  async function restoreFiles(files) {
-    const app = await launchAndConnect('cloud', { path: '/restore' });
-    files.forEach(app.services.cloud.putFile);
-    await pressControl('Restore my rows');
-    await waitForBackgroundWork();
-    return app;
-  }
-
-  test('saves the backed-up workouts on a new phone', async () => {
-    const app = await restoreFiles(BACKUP_FILES);
-
-    expect(await listAllWorkouts(app.runtime.database)).toEqual(
-      expect.arrayContaining(EARLIER_RECORDS.map((record) => record.workout)),
-    );
-  });
-
-  test('counts restored workouts as backed up', async () => {
-    await restoreFiles(BACKUP_FILES);
-
-    await openRoute('/apps-devices');
-
-    expect(screen.getByText(/2 rows$/)).toBeOnTheScreen();
-  });
-
-  test('names each skipped file', async () => {
-    await restoreFiles(UNREADABLE_BACKUPS);
-
-    for (const { name } of UNREADABLE_BACKUPS) expect(screen.getByText(name)).toBeOnTheScreen();
-  });
-
-  test('says so when the account has no backup', async () => {
-    await restoreFiles([]);
-
-    expect(screen.getByText('No rows found')).toBeOnTheScreen();
   });
 });

@@ -71,7 +71,18 @@ describe('Summary', () => {
     ).toBeOnTheScreen();
   });
 
-  test('sends a rejected row on Retry', async () => {
+  test('offers no retry offline', async () => {
+    const app = await launchWithDestinations();
+    app.services.network.setFault('logbook', 'fail');
+    await openNewSummary(app);
+
+    await setAirplaneMode(app, true);
+
+    expect(screen.getByText(/will be sent when you’re back online/)).toBeOnTheScreen();
+    expect(screen.queryByText('Retry now')).toBeNull();
+  });
+
+  test('sends a rejected workout on Retry', async () => {
     const app = await launchWithDestinations();
     jest.spyOn(app.services.logbookApi, 'handleRequest').mockReturnValueOnce({ status: 422 });
     await openNewSummary(app);
@@ -82,7 +93,7 @@ describe('Summary', () => {
     expect(screen.getByText('Logbook sent')).toBeOnTheScreen();
   });
 
-  test('explains a short row and sends it on request', async () => {
+  test('explains a short workout and sends it on request', async () => {
     await openNewSummary(await launchWithDestinations(), { distanceM: 60, durationS: 15 });
     expect(screen.getByText(/under 100 m or 20 seconds/)).toBeOnTheScreen();
 
@@ -91,7 +102,7 @@ describe('Summary', () => {
     expect(screen.getByText('Logbook sent')).toBeOnTheScreen();
   });
 
-  test('sends one row from before the connection on request', async () => {
+  test('sends one workout from before the connection on request', async () => {
     const app = await launchApp();
     await openNewSummary(app);
     await connectDestinations(app, ['logbook']);
@@ -109,11 +120,11 @@ describe('Summary', () => {
 
     await pressControl('Reconnect, Logbook');
 
-    expect(screen.getByText('Check your connection and try again.')).toBeOnTheScreen();
+    expect(screen.getByText('You’re offline. Go online and try again.')).toBeOnTheScreen();
   });
 });
 
-test('marks a row whose send failed in History', async () => {
+test('marks a workout whose send failed in History', async () => {
   const app = await launchWithDestinations();
   app.services.logbookApi.oauth.revokeTokens();
   await saveWorkout(app);
@@ -124,7 +135,7 @@ test('marks a row whose send failed in History', async () => {
 });
 
 describe('toasts', () => {
-  test('name every destination of a row at once', async () => {
+  test('name every destination of a workout at once', async () => {
     await saveWorkout(await launchWithDestinations(['logbook', 'sharing']));
 
     await advanceTime(TOAST_DELAY_MS);
@@ -169,6 +180,45 @@ describe('delete dialog', () => {
     expect(screen.getByText('It stays in Concept2 Logbook and Strava.')).toBeOnTheScreen();
   });
 
+  test('says that an unconfirmed copy may stay', async () => {
+    const app = await launchWithDestinations(['sharing']);
+    app.services.network.setFault('sharing', 'hang');
+    await openNewSummary(app);
+
+    await pressControl('Delete this row');
+
+    expect(screen.getByText(/^If it has already reached Strava/)).toBeOnTheScreen();
+  });
+
+  test('says that a removal waits for the network', async () => {
+    const app = await openDeleteDialog(['cloud']);
+
+    await setAirplaneMode(app, true);
+
+    expect(screen.getByText(/^It leaves .* when you’re back online/)).toBeOnTheScreen();
+  });
+
+  test('says that a removal waits for a sign-in', async () => {
+    const app = await openDeleteDialog();
+    app.services.logbookApi.oauth.revokeTokens();
+    await saveWorkout(app);
+
+    await pressControl(REMOVAL_SWITCH, 'switch');
+
+    expect(screen.getByText(/^It leaves Concept2 Logbook once you reconnect/)).toBeOnTheScreen();
+  });
+
+  test('reports a failed removal', async () => {
+    const app = await openDeleteDialog();
+    app.services.logbookApi.oauth.revokeTokens();
+    await pressControl(REMOVAL_SWITCH, 'switch');
+
+    await pressControl('Delete');
+    await advanceTime(TOAST_DELAY_MS);
+
+    expect(screen.getByText('Couldn’t remove a row from Logbook')).toBeOnTheScreen();
+  });
+
   test('keeps the Logbook result by default', async () => {
     const app = await openDeleteDialog();
 
@@ -187,7 +237,7 @@ describe('delete dialog', () => {
     expect(app.services.logbookApi.listResults()).toEqual([]);
   });
 
-  test('offers no removal for a row that is not in the Logbook', async () => {
+  test('offers no removal for a workout that is not in the Logbook', async () => {
     await openDeleteDialog(['cloud']);
 
     expect(screen.getByText('Delete this row?')).toBeOnTheScreen();

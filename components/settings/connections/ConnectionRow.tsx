@@ -42,6 +42,7 @@ export function ConnectionRow({ destinationId }: { destinationId: DestinationId 
             size="small"
             className="px-0"
             label="Try again"
+            aria-label={`Try again, ${name}`}
             onPress={() => refetch()}
           />
         )}
@@ -71,9 +72,7 @@ export function ConnectionRow({ destinationId }: { destinationId: DestinationId 
             {summary}
           </Pressable>
         )}
-        {status.availability === 'available' && (
-          <ConnectionControl name={name} state={status.state} flow={flow} />
-        )}
+        <ConnectionControl name={name} status={status} flow={flow} />
       </View>
       {isSheetOpen && (
         <ConnectionSheet

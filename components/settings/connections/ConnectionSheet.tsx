@@ -1,6 +1,10 @@
+import User from 'lucide-react-native/icons/user';
 import { type ReactElement, useState } from 'react';
 
-import { formatSentAt } from '@/components/settings/connections/connectionText';
+import {
+  describeDisconnection,
+  formatSentAt,
+} from '@/components/settings/connections/connectionText';
 import type { ConnectionFlow } from '@/components/settings/connections/useConnectionFlow';
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { Button } from '@/components/ui/button';
@@ -44,7 +48,7 @@ export function ConnectionSheet({
       <AlertDialog
         isOpen
         title={`Disconnect ${name}?`}
-        message="No more rows will be sent. Those already sent stay there, and every row stays in your History."
+        message={describeDisconnection(status)}
         confirmLabel="Disconnect"
         isDestructive
         onConfirm={confirmDisconnect}
@@ -55,7 +59,7 @@ export function ConnectionSheet({
   return (
     <Sheet title={name} onClose={onClose}>
       <ListSection>
-        {accountLabel !== null && <ListRow title="Account" value={accountLabel} />}
+        {accountLabel !== null && <ListRow icon={User} title="Account" subtitle={accountLabel} />}
         <ListRow title="Sent" value={formatCount(sentCount, 'row')} />
         {lastSentAt !== null && <ListRow title="Last sent" value={formatSentAt(lastSentAt)} />}
         {waitingCount > 0 && <ListRow title="Waiting" value={formatCount(waitingCount, 'row')} />}
@@ -67,6 +71,9 @@ export function ConnectionSheet({
           />
         )}
       </ListSection>
+      {state === 'needsReconnect' && (
+        <Button label="Reconnect" isBusy={flow.isConnecting} onPress={() => flow.reconnect()} />
+      )}
       {state === 'on' && failedCount > 0 && (
         <Button
           label={`Retry ${formatCount(failedCount, 'row')}`}

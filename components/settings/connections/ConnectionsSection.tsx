@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ConnectionRow } from '@/components/settings/connections/ConnectionRow';
-import { useConnectionStatuses } from '@/components/settings/connections/useConnectionStatuses';
 import { ListSection } from '@/components/ui/list-section';
 import { Notice } from '@/components/ui/notice';
+import { useConnectionStatuses } from '@/lib/hooks/useConnectionStatuses';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import { DESTINATION_IDS } from '@/types/sync';
 

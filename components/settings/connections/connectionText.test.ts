@@ -17,6 +17,7 @@ beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-08T07:00:00Z') })
 test.each([
   ['All rows sent', {}],
   ['alex · All rows sent', { accountLabel: 'alex' }],
+  ['alex@example.org\nAll rows sent', { accountLabel: 'alex@example.org' }],
   ['214 rows sent', { earlierWorkoutCount: 3 }],
   ['Connected', { sentCount: 0 }],
   ['1 row waiting', { waitingCount: 1 }],

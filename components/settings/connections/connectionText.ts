@@ -4,10 +4,13 @@ import { isToday } from 'date-fns/isToday';
 import type { Availability, ConnectionStatus, DestinationId } from '@/types/sync';
 import { formatCount, joinDetails } from '@/utils/format';
 
+/** A longer account label, such as an email address, gets its own line. */
+const MAX_INLINE_LABEL_LENGTH = 14;
+
 export const UNAVAILABLE_TEXT: Record<Exclude<Availability, 'available'>, string> = {
   missingKeys: 'Not available in this build',
   unsupported: 'Not available on this device',
-  updateRequired: 'Install or update it in the Play Store',
+  updateRequired: 'Needs installing or updating',
 };
 
 const PURPOSES: Record<DestinationId, string> = {
@@ -59,5 +62,14 @@ export function describeConnection(status: ConnectionStatus): string {
       waitingCount > 0 && `${formatCount(waitingCount, 'row')} waiting`,
     ]);
   }
-  return joinDetails([accountLabel, state === 'off' ? 'Off' : describeProgress(status)]);
+  const stateText = state === 'off' ? 'Off' : describeProgress(status);
+  const isLabelLong = accountLabel !== null && accountLabel.length > MAX_INLINE_LABEL_LENGTH;
+  return isLabelLong ? `${accountLabel}\n${stateText}` : joinDetails([accountLabel, stateText]);
+}
+
+export function describeDisconnection({ waitingCount, failedCount }: ConnectionStatus): string {
+  const unsentCount = waitingCount + failedCount;
+  const unsentText =
+    unsentCount > 0 ? `, including the ${formatCount(unsentCount, 'row')} still waiting` : '';
+  return `No more rows will be sent${unsentText}. Those already sent stay there, and every row stays in your History.`;
 }

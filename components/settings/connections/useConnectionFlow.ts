@@ -5,7 +5,7 @@ import { useConnectionStatus } from '@/lib/hooks/useConnectionStatus';
 import type { DestinationId } from '@/types/sync';
 
 export interface ConnectionFlow extends ReturnType<typeof useConnectionActions> {
-  /** As `connect`, but without repeating an offer that the rower has already answered. */
+  /** As `connect`, but repeats the offer only if the rower signs in to another account. */
   reconnect: () => Promise<boolean>;
   isOfferingEarlierWorkouts: boolean;
   setIsOfferingEarlierWorkouts: (isOffering: boolean) => void;
@@ -14,20 +14,27 @@ export interface ConnectionFlow extends ReturnType<typeof useConnectionActions> 
 /** The connection's actions. Connecting or switching on opens the `EarlierWorkoutsDialog`. */
 export function useConnectionFlow(destinationId: DestinationId): ConnectionFlow {
   const actions = useConnectionActions(destinationId);
-  const { refetch } = useConnectionStatus(destinationId);
+  const { data: status, refetch } = useConnectionStatus(destinationId);
   const [isOfferingEarlierWorkouts, setIsOfferingEarlierWorkouts] = useState(false);
 
   async function offerEarlierWorkouts(hasSucceeded: boolean): Promise<boolean> {
     if (!hasSucceeded) return false;
-    const { data: status } = await refetch();
-    setIsOfferingEarlierWorkouts(status?.state === 'on' && status.earlierWorkoutCount > 0);
+    const { data: newStatus } = await refetch();
+    setIsOfferingEarlierWorkouts(newStatus?.state === 'on' && newStatus.earlierWorkoutCount > 0);
+    return true;
+  }
+
+  async function reconnectAccount(): Promise<boolean> {
+    if (!(await actions.connect())) return false;
+    const { data: newStatus } = await refetch();
+    if (newStatus?.accountLabel !== status?.accountLabel) await offerEarlierWorkouts(true);
     return true;
   }
 
   return {
     ...actions,
     connect: () => actions.connect().then(offerEarlierWorkouts),
-    reconnect: actions.connect,
+    reconnect: reconnectAccount,
     setEnabled: (isEnabled) => actions.setEnabled(isEnabled).then(offerEarlierWorkouts),
     isOfferingEarlierWorkouts,
     setIsOfferingEarlierWorkouts,

@@ -16,7 +16,7 @@ const SECTIONS: TextSection[] = [
   {
     heading: 'If a row looks wrong',
     paragraphs: [
-      'Before you close the app, choose Share monitor log in Settings and include the file in your report. It holds what the monitor sent.',
+      'Before you close the app, choose Share monitor log in Settings, and send the file to the support contact on Pacelane’s store page. It holds what the monitor and the app said to each other.',
     ],
   },
   {

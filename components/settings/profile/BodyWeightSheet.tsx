@@ -41,7 +41,7 @@ export function BodyWeightSheet({ onClose }: SettingSheetProps): ReactElement {
         label="Your weight"
         unit={WEIGHT_SYMBOLS[units]}
         inputMode="decimal"
-        hint={`Sets your weight class in the Logbook, with the gender in your profile there. Lightweight is up to ${LIGHTWEIGHT_LIMITS[units]}.`}
+        hint={`Sets your weight class in the Logbook. Lightweight is up to ${LIGHTWEIGHT_LIMITS[units]}. You count as heavyweight until a connected Logbook gives your gender.`}
         onSubmitEditing={saveWeight}
         {...field.inputProps}
       />

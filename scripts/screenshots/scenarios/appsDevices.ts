@@ -5,13 +5,13 @@ import {
   connectDestinations,
   enableAirplaneMode,
   removeClientKeys,
+  waitForToastDismissal,
 } from '@/scripts/screenshots/steps/connections';
 import { connectMonitor } from '@/scripts/screenshots/steps/rowing';
 import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
 import { DESTINATION_IDS } from '@/types/sync';
 
 const screen = 'apps-devices';
-const TOAST_DURATION_MS = 5000;
 
 function openScreen(app: AppDriver): Promise<void> {
   return app.openRoute('/apps-devices');
@@ -25,7 +25,24 @@ async function sendSampleWorkouts(app: AppDriver): Promise<void> {
   await openScreen(app);
   await app.waitForText('All rows sent');
   await app.waitForText('Signed out');
-  await app.page.waitForTimeout(TOAST_DURATION_MS);
+  await waitForToastDismissal(app);
+}
+
+/** The browser runs the iOS stand-ins, so this gives them Android's names and a long account. */
+async function openAsAndroid(app: AppDriver): Promise<void> {
+  await app.environment.evaluate(({ runtime }) => {
+    const { health, cloud } = runtime.sync.destinations;
+    const email = 'alexandra.featherstonehaugh@rowingclub.example.org';
+    runtime.services.device.platform = 'android';
+    Object.assign(runtime.services.cloudProvider, { kind: 'googleDrive' });
+    health.name = 'Health Connect';
+    health.getAvailability = async () => 'updateRequired';
+    cloud.name = 'Google Drive backup';
+    cloud.connect = async () => ({ id: email, label: email });
+  });
+  await connectDestinations(app, ['cloud']);
+  await openScreen(app);
+  await app.waitForText('Needs installing');
 }
 
 export const scenarios: Scenario[] = [
@@ -46,6 +63,28 @@ export const scenarios: Scenario[] = [
     async prepare(app) {
       await sendSampleWorkouts(app);
       await app.pressControl(/^Concept2 Logbook/);
+    },
+  },
+  {
+    screen,
+    state: 'android',
+    viewports: ['phone', 'smallPhone', 'largeText'],
+    settings: { isWatchEnabled: true },
+    prepare: openAsAndroid,
+  },
+  {
+    screen,
+    state: 'details-signed-out',
+    viewports: ['phone', 'smallPhone'],
+    async prepare(app) {
+      await openAsAndroid(app);
+      await app.environment.evaluate(({ standIns }) =>
+        standIns.cloud.controls.setState({ isSignedOut: true }),
+      );
+      await app.saveRecords(createSampleHistory(7));
+      await app.pressControl(/^Google Drive backup/);
+      await app.pressControl(/^Send \d+ earlier/);
+      await app.waitForText('Reconnect');
     },
   },
   {

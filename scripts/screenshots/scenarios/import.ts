@@ -55,6 +55,15 @@ export const scenarios: Scenario[] = [
   },
   { screen, state: 'running', prepare: (app) => startFaultyImport(app, 'hang') },
   {
+    screen: 'apps-devices',
+    state: 'importing',
+    viewports: ['tablet'],
+    async prepare(app) {
+      await startFaultyImport(app, 'hang');
+      await app.openRoute('/apps-devices');
+    },
+  },
+  {
     screen,
     state: 'cancelled',
     async prepare(app) {

@@ -28,6 +28,20 @@ async function pressOnPaywall(
 const PAYWALL_STATES: Omit<Scenario, 'screen'>[] = [
   { state: 'trial', viewports: ALL_VIEWPORTS, prepare: openPaywall },
   { state: 'no-trial', prepare: (app) => openPaywall(app, { subscription: 'lapsed' }) },
+  {
+    state: 'long-prices',
+    viewports: ['phone', 'smallPhone', 'largeText'],
+    async prepare(app) {
+      await app.environment.evaluate(async ({ standIns: { billing } }) => {
+        const [yearly, monthly] = await billing.getProducts();
+        billing.getProducts = async () => [
+          { ...yearly, displayPrice: 'Rp 1.349.000,00' },
+          { ...monthly, displayPrice: 'Rp 199.000,00' },
+        ];
+      });
+      await openPaywall(app);
+    },
+  },
   { state: 'loading', prepare: (app) => openPaywall(app, { response: 'slow' }) },
   { state: 'store-unavailable', prepare: (app) => openPaywall(app, { response: 'error' }) },
   { state: 'subscribed', prepare: (app) => openPaywall(app, { subscription: 'trial' }) },
@@ -46,6 +60,10 @@ const PAYWALL_STATES: Omit<Scenario, 'screen'>[] = [
     prepare: (app) => pressOnPaywall(app, TRIAL_LABEL, { purchaseResult: 'refused' }),
   },
   { state: 'nothing-to-restore', prepare: (app) => pressOnPaywall(app, RESTORE_LABEL) },
+  {
+    state: 'restore-failed',
+    prepare: (app) => pressOnPaywall(app, RESTORE_LABEL, { response: 'error' }),
+  },
 ];
 
 export const scenarios: Scenario[] = PAYWALL_STATES.map((state) => ({

@@ -1,21 +1,15 @@
 import { createSampleRecord } from '@/dev/samples/sampleRecord';
 import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { Scenario } from '@/scripts/screenshots/scenario';
+import {
+  connectDestinations,
+  enableAirplaneMode,
+  waitForToastDismissal,
+} from '@/scripts/screenshots/steps/connections';
 import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
-import { DESTINATION_IDS, type DestinationId } from '@/types/sync';
+import { DESTINATION_IDS } from '@/types/sync';
 
 const HOUR_MS = 3_600_000;
-// A hidden toast stays in the page, so its removal cannot be awaited.
-const TOAST_TIMEOUT_MS = 6000;
-
-async function connectDestinations(
-  app: AppDriver,
-  destinationIds: readonly DestinationId[] = DESTINATION_IDS,
-): Promise<void> {
-  for (const destinationId of destinationIds) {
-    await app.environment.evaluate(({ runtime }, id) => runtime.sync.connect(id), destinationId);
-  }
-}
 
 /** A faster workout is saved first, so that no new-best card moves the sync card out of view. */
 async function openNewSummary(
@@ -29,17 +23,12 @@ async function openNewSummary(
   await app.openRoute(`/workout/${record.workout.id}`);
 }
 
-async function waitForToastDismissal(app: AppDriver): Promise<void> {
-  await app.waitForText(/^(Sent|Couldn’t send) to /);
-  await app.page.waitForTimeout(TOAST_TIMEOUT_MS);
-}
-
 export const scenarios: Scenario[] = [
   {
     screen: 'summary',
     state: 'sync-sent',
     async prepare(app) {
-      await connectDestinations(app);
+      await connectDestinations(app, DESTINATION_IDS);
       await openNewSummary(app);
       await app.waitForText(/^Sent to /);
     },
@@ -48,8 +37,8 @@ export const scenarios: Scenario[] = [
     screen: 'summary',
     state: 'sync-offline',
     async prepare(app) {
-      await connectDestinations(app);
-      await app.environment.evaluate(({ standIns }) => standIns.network.setAirplaneMode(true));
+      await connectDestinations(app, DESTINATION_IDS);
+      await enableAirplaneMode(app);
       await openNewSummary(app);
       await app.waitForText('Logbook pending');
     },
@@ -58,7 +47,7 @@ export const scenarios: Scenario[] = [
     screen: 'summary',
     state: 'sync-retrying',
     async prepare(app) {
-      await connectDestinations(app);
+      await connectDestinations(app, DESTINATION_IDS);
       await app.environment.evaluate(async ({ standIns, runtime }) => {
         standIns.network.setFault('logbook', 'fail');
         standIns.network.setFault('sharing', 'hang');
@@ -73,7 +62,7 @@ export const scenarios: Scenario[] = [
     state: 'sync-signed-out',
     viewports: ALL_VIEWPORTS,
     async prepare(app) {
-      await connectDestinations(app);
+      await connectDestinations(app, DESTINATION_IDS);
       await app.environment.evaluate(({ standIns }) => standIns.stravaApi.oauth.revokeTokens());
       await openNewSummary(app);
       await waitForToastDismissal(app);
@@ -104,7 +93,7 @@ export const scenarios: Scenario[] = [
     state: 'sync-delete',
     viewports: ALL_VIEWPORTS,
     async prepare(app) {
-      await connectDestinations(app);
+      await connectDestinations(app, DESTINATION_IDS);
       await openNewSummary(app);
       await waitForToastDismissal(app);
       await app.pressControl('Delete this row');

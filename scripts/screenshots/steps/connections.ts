@@ -1,6 +1,9 @@
 import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { DestinationId } from '@/types/sync';
 
+// A hidden toast stays in the page, so its removal cannot be awaited.
+const TOAST_TIMEOUT_MS = 9000;
+
 export function connectDestinations(
   app: AppDriver,
   destinationIds: readonly DestinationId[],
@@ -21,4 +24,9 @@ export function removeClientKeys(app: AppDriver): Promise<void> {
     for (const destination of [logbook, sharing])
       destination.getAvailability = async () => 'missingKeys';
   });
+}
+
+export async function waitForToastDismissal(app: AppDriver): Promise<void> {
+  await app.waitForText(/^(Sent|Couldn’t send) to /);
+  await app.page.waitForTimeout(TOAST_TIMEOUT_MS);
 }
