@@ -101,6 +101,8 @@ export interface Stroke {
   restElapsedS: number;
   /** Metres since the current rest began. 0 unless `isRest`. */
   restDistanceM: number;
+  /** Seconds for which the monitor's clock stood still between the start and this stroke. */
+  pausedS: number;
   /** True when strokes before this one were missed: after a disconnection or a mid-row connection. */
   isAfterGap: boolean;
 }

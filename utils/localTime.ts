@@ -1,9 +1,8 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
 import type { Workout } from '@/types/workout';
-
-const MS_PER_MINUTE = 60_000;
 
 /** A calendar date as `yyyy-MM-dd`, which sorts as text. */
 export type LocalDate = string;
@@ -17,7 +16,7 @@ export function getDeviceUtcOffsetMinutes(timestamp: number): number {
 
 /** A date for date-fns whose fields are the wall clock at `utcOffsetMinutes`, on any device. */
 export function toWallClock(timestamp: number, utcOffsetMinutes: number): Date {
-  return new UTCDateMini(timestamp + utcOffsetMinutes * MS_PER_MINUTE);
+  return new UTCDateMini(timestamp + utcOffsetMinutes * millisecondsInMinute);
 }
 
 /** Midnight of `localDate` as a wall-clock date, for calendar arithmetic with date-fns. */

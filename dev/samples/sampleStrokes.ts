@@ -103,7 +103,12 @@ export function createSampleStrokes(
   }
 
   pieces.forEach((piece, pieceIndex) => {
-    const common = { segmentIndex: pieceIndex, intervalIndex: pieceIndex, isAfterGap: false };
+    const common = {
+      segmentIndex: pieceIndex,
+      intervalIndex: pieceIndex,
+      pausedS: 0,
+      isAfterGap: false,
+    };
     for (const { t, distanceM, pace, periodS } of createWorkPositions(random, piece, profile)) {
       const steadyHr = getSteadyHeartRate(pace) + (HR_DRIFT_BPM * t) / piece.durationS;
       strokes.push({

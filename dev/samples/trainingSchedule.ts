@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
@@ -6,7 +7,6 @@ import type { SampleOptions } from '@/dev/samples/sampleRecord';
 import type { SpeedProfile } from '@/dev/samples/sampleStrokes';
 import type { PieceTarget, WorkoutPlan } from '@/types/plan';
 
-const MS_PER_MINUTE = 60_000;
 const CURRENT_2K_PACE = 104.5;
 const TOTAL_PACE_IMPROVEMENT_S = 10;
 const IMPROVEMENT_TIME_CONSTANT_DAYS = 220;
@@ -76,7 +76,7 @@ function createPlan({ target, repeats }: Session, targetPace: number): WorkoutPl
 
 function createSessionOptions(session: Session, ageDays: number): SampleOptions {
   const dayStartAt = startOfDay(subDays(Date.now(), ageDays)).getTime();
-  const random = createRandom(dayStartAt / MS_PER_MINUTE);
+  const random = createRandom(dayStartAt / millisecondsInMinute);
   const startMinute = Math.round(sampleItem(random, [6.5, 6.5, 18]) * 60 + random() * 45);
   const isToday = ageDays === 0;
   const fitnessOffsetS =
@@ -86,7 +86,10 @@ function createSessionOptions(session: Session, ageDays: number): SampleOptions 
   return {
     plan: createPlan(session, Math.round(plannedPace)),
     pace: plannedPace + (isToday ? 0 : sampleRange(random, -0.7, 0.7)),
-    startedAt: Math.min(dayStartAt + startMinute * MS_PER_MINUTE, Date.now() - 30 * MS_PER_MINUTE),
+    startedAt: Math.min(
+      dayStartAt + startMinute * millisecondsInMinute,
+      Date.now() - 30 * millisecondsInMinute,
+    ),
     profile: session.profile ?? sampleItem(random, STEADY_PROFILES),
     hasHeartRate: ageDays < 7 || random() < HEART_RATE_PROBABILITY,
     note: isToday ? LATEST_NOTE : note,

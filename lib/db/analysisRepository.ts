@@ -1,6 +1,6 @@
-import { WORKOUT_KEY_BY_ID } from '@/lib/db/sql';
+import { NEWEST_FIRST, SAVED_IN_RANGE, WORKOUT_KEY_BY_ID } from '@/lib/db/sql';
 import { selectWorkouts } from '@/lib/db/workoutRepository';
-import type { AnalyzedWorkout, StrokeSample, WorkoutAnalysis } from '@/types/analysis';
+import type { AnalyzedWorkout, WorkoutAnalysis } from '@/types/analysis';
 import type { Database, SqlConnection, SqlReader } from '@/types/database';
 import type { Workout } from '@/types/workout';
 import type { DateRange } from '@/utils/calendar';
@@ -13,8 +13,7 @@ const STALE_WORKOUTS = `INDEXED BY workoutsByAnalysisVersion
   WHERE analysisVersion < ${ANALYSIS_VERSION} AND status = 'saved'`;
 
 const ANALYZED_WORKOUTS_IN_RANGE = `CROSS JOIN workoutAnalyses USING (workoutKey)
-  WHERE status = 'saved' AND localDate BETWEEN ? AND ?
-  ORDER BY localDate DESC, startedAt DESC, id DESC`;
+  WHERE ${SAVED_IN_RANGE} ${NEWEST_FIRST}`;
 
 /** A workout just saved or amended has version 0, so it precedes those of an older version. */
 export async function findStaleWorkout(reader: SqlReader): Promise<Workout | null> {
@@ -36,25 +35,6 @@ export async function countStaleWorkouts(reader: SqlReader): Promise<number> {
     [],
   );
   return count;
-}
-
-/** Leaves out the force curves, which are most of a stroke's size. */
-export async function listStrokeSamples(
-  reader: SqlReader,
-  workoutId: string,
-): Promise<StrokeSample[]> {
-  const rows = await reader.getAllAsync<
-    Omit<StrokeSample, 'isRest' | 'isAfterGap'> & { isRest: number; isAfterGap: number }
-  >(
-    `SELECT t, distanceM, hr, segmentIndex, intervalIndex, isRest, isAfterGap
-     FROM strokes WHERE workoutKey = ${WORKOUT_KEY_BY_ID} ORDER BY "index"`,
-    [workoutId],
-  );
-  return rows.map((row) => ({
-    ...row,
-    isRest: row.isRest === 1,
-    isAfterGap: row.isAfterGap === 1,
-  }));
 }
 
 /** Stores `analysis`, marks the workout as current and returns its key. */

@@ -9,31 +9,33 @@ const COLUMNS = ['workoutKey', 'key', 'value', 'scope', 'speed', 'achievedAt'] a
 /** Matches the index bestEffortsByRank. The earliest effort wins a tie. */
 const RANK_ORDER = 'ORDER BY speed DESC, achievedAt, workoutKey';
 
+/** The effort that was the personal best until the one aliased as `best`. */
+const PREVIOUS_BEST = `
+  FROM bestEfforts WHERE "key" = best."key" AND speed < best.speed AND achievedAt < best.achievedAt
+  ${RANK_ORDER} LIMIT 1`;
+
 const PERSONAL_BESTS_SQL = `
   WITH standards (effortKey) AS (VALUES ${EFFORT_STANDARDS.map(() => '(?)').join(', ')})
   SELECT "key", value, scope, workouts.id AS workoutId,
-    CASE WHEN achievedAt >= ? THEN (
-      SELECT value FROM bestEfforts WHERE "key" = effortKey AND achievedAt < best.achievedAt
-      ${RANK_ORDER} LIMIT 1
-    ) END AS previousValue
+    CASE WHEN achievedAt >= ? THEN (SELECT value ${PREVIOUS_BEST}) END AS previousValue
   FROM standards
   CROSS JOIN bestEfforts AS best ON "key" = effortKey AND best.workoutKey = (
     SELECT workoutKey FROM bestEfforts WHERE "key" = effortKey ${RANK_ORDER} LIMIT 1
   )
   CROSS JOIN workouts USING (workoutKey)`;
 
-// An effort was a personal best if it precedes every effort that outranks it.
+// Steps from the personal best to the one that it replaced, in one pass down the rank index.
 const PROGRESSION_SQL = `
+  WITH RECURSIVE progression AS (
+    SELECT * FROM (SELECT * FROM bestEfforts WHERE "key" = ? ${RANK_ORDER} LIMIT 1)
+    UNION ALL
+    SELECT previous.* FROM progression AS best
+    CROSS JOIN bestEfforts AS previous
+      ON previous."key" = best."key" AND previous.workoutKey = (SELECT workoutKey ${PREVIOUS_BEST})
+  )
   SELECT "key", value, scope, workouts.id AS workoutId,
     LAG(value) OVER (ORDER BY achievedAt) AS previousValue
-  FROM (
-    SELECT *, MIN(achievedAt) OVER (
-      ${RANK_ORDER} ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
-    ) AS outrankedAt
-    FROM bestEfforts WHERE "key" = ?
-  )
-  JOIN workouts USING (workoutKey)
-  WHERE outrankedAt IS NULL OR achievedAt < outrankedAt
+  FROM progression CROSS JOIN workouts USING (workoutKey)
   ORDER BY achievedAt DESC`;
 
 function selectPersonalBests(

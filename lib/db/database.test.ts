@@ -3,7 +3,7 @@ import { openDatabase } from '@/lib/db/database';
 import { DatabaseTooNewError } from '@/lib/db/migrate';
 import { findWorkout, upsertWorkout } from '@/lib/db/workoutRepository';
 import { createDatabaseFixture } from '@/tests/fixtures/database';
-import { buildRecord, buildWorkout } from '@/tests/fixtures/workouts';
+import { buildRecord } from '@/tests/fixtures/workouts';
 
 test('keeps workouts when the database is opened again', async () => {
   const { connection } = await createDatabaseFixture([buildRecord({ id: 'a' })]);
@@ -27,7 +27,7 @@ test('hides a transaction that rolls back from a concurrent read', async () => {
   let concurrentRead;
 
   const write = database.runTransaction(async (transaction) => {
-    await upsertWorkout(transaction, buildWorkout({ id: 'a' }));
+    await upsertWorkout(transaction, buildRecord({ id: 'a' }));
     concurrentRead = findWorkout(database, 'a');
     throw new Error('SQLITE_IOERR');
   });

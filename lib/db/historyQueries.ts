@@ -1,3 +1,4 @@
+import { NEWEST_FIRST, SAVED_IN_RANGE, TOTAL_DISTANCE } from '@/lib/db/sql';
 import { selectWorkouts } from '@/lib/db/workoutRepository';
 import type { Database, SqlReader, SqlValue } from '@/types/database';
 import type { Workout, WorkoutType } from '@/types/workout';
@@ -5,7 +6,6 @@ import { type DateRange, getMonthRange } from '@/utils/calendar';
 import { getWorkoutDate, type LocalDate } from '@/utils/localTime';
 
 const PAGE_SIZE = 40;
-const NEWEST_FIRST = 'ORDER BY localDate DESC, startedAt DESC, id DESC';
 
 /** The sort key of the last workout of a page. */
 export type HistoryCursor = [localDate: LocalDate, startedAt: number, id: string];
@@ -44,7 +44,7 @@ function listMonthTotals(
 ): Promise<MonthTotals[]> {
   const filter = createFilter(type);
   return reader.getAllAsync<MonthTotals>(
-    `SELECT date(localDate, 'start of month') AS monthStart, count(*) AS workoutCount, total(distanceM) AS distanceM
+    `SELECT date(localDate, 'start of month') AS monthStart, count(*) AS workoutCount, ${TOTAL_DISTANCE} AS distanceM
      FROM workouts WHERE ${filter.sql} AND localDate BETWEEN ? AND ?
      GROUP BY monthStart ORDER BY monthStart DESC`,
     [...filter.parameters, from, to],
@@ -84,11 +84,7 @@ export function listWorkoutsInRange(
   reader: SqlReader,
   { from, to }: DateRange,
 ): Promise<Workout[]> {
-  return selectWorkouts(
-    reader,
-    `WHERE status = 'saved' AND localDate BETWEEN ? AND ? ${NEWEST_FIRST}`,
-    [from, to],
-  );
+  return selectWorkouts(reader, `WHERE ${SAVED_IN_RANGE} ${NEWEST_FIRST}`, [from, to]);
 }
 
 export async function getDistanceTotals(
@@ -96,10 +92,18 @@ export async function getDistanceTotals(
   season: DateRange,
 ): Promise<DistanceTotals> {
   const [totals] = await reader.getAllAsync<DistanceTotals>(
-    `SELECT total(distanceM) FILTER (WHERE localDate BETWEEN ? AND ?) AS seasonDistanceM,
-       total(distanceM) AS lifetimeDistanceM, min(localDate) AS firstDate, max(localDate) AS lastDate
+    `SELECT ${TOTAL_DISTANCE} FILTER (WHERE localDate BETWEEN ? AND ?) AS seasonDistanceM,
+       ${TOTAL_DISTANCE} AS lifetimeDistanceM, min(localDate) AS firstDate, max(localDate) AS lastDate
      FROM workouts WHERE status = 'saved'`,
     [season.from, season.to],
   );
   return totals;
+}
+
+export async function countSavedWorkouts(reader: SqlReader): Promise<number> {
+  const [{ count }] = await reader.getAllAsync<{ count: number }>(
+    "SELECT count(*) AS count FROM workouts WHERE status = 'saved'",
+    [],
+  );
+  return count;
 }

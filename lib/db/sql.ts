@@ -6,6 +6,15 @@ const MAX_PARAMETER_COUNT = 2000;
 /** A subquery that resolves one bound workout id to the key that child tables reference. */
 export const WORKOUT_KEY_BY_ID = '(SELECT workoutKey FROM workouts WHERE id = ?)';
 
+/** Sums whole metres, so that a total equals the sum of the distances that are displayed. */
+export const TOTAL_DISTANCE = 'total(CAST(distanceM AS INTEGER))';
+
+/** A condition on workouts that binds the two inclusive dates of a range. */
+export const SAVED_IN_RANGE = "status = 'saved' AND localDate BETWEEN ? AND ?";
+
+/** Matches the index workoutsByDate. */
+export const NEWEST_FIRST = 'ORDER BY localDate DESC, startedAt DESC, id DESC';
+
 export function joinColumns(columns: readonly string[]): string {
   return columns.map((column) => `"${column}"`).join(', ');
 }

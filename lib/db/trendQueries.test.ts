@@ -12,7 +12,7 @@ async function listWeeklyDistances(database) {
   return (await listTrendPeriods(database, WEEKS)).map((period) => period.distanceM);
 }
 
-test('counts a workout in the week of the place where it was rowed', async () => {
+test('counts a workout in the week of the time zone where it was rowed', async () => {
   const { database } = await createDatabaseFixture([
     buildRecord({ startedAt: Date.parse('2027-01-03T18:00:00Z'), timeZone: 'Pacific/Auckland' }),
   ]);

@@ -1,4 +1,5 @@
 import { sumByPeriod } from '@/lib/analysis/trends';
+import { SAVED_IN_RANGE, TOTAL_DISTANCE } from '@/lib/db/sql';
 import type { DayTotals, TrendPeriod } from '@/types/analysis';
 import type { SqlReader } from '@/types/database';
 import type { DateRange } from '@/utils/calendar';
@@ -20,8 +21,8 @@ export async function listTrendPeriods(
   ranges: readonly DateRange[],
 ): Promise<TrendPeriod[]> {
   const days = await reader.getAllAsync<DayTotals>(
-    `SELECT localDate, SUM(distanceM) AS distanceM, SUM(durationS) AS durationS, COUNT(*) AS workoutCount
-     FROM workouts WHERE status = 'saved' AND localDate BETWEEN ? AND ? GROUP BY localDate`,
+    `SELECT localDate, ${TOTAL_DISTANCE} AS distanceM, SUM(durationS) AS durationS, COUNT(*) AS workoutCount
+     FROM workouts WHERE ${SAVED_IN_RANGE} GROUP BY localDate`,
     [ranges[0].from, ranges[ranges.length - 1].to],
   );
   return sumByPeriod(ranges, days);

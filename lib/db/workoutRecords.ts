@@ -22,11 +22,11 @@ export function findWorkoutRecord(
 /** Writes the workout and adds or overwrites the given splits and strokes, keeping the others. */
 export async function mergeWorkoutRecord(
   transaction: SqlConnection,
-  { workout, splits, strokes }: WorkoutRecord,
+  record: WorkoutRecord,
 ): Promise<void> {
-  const workoutKey = await upsertWorkout(transaction, workout);
-  await upsertSplits(transaction, workoutKey, splits);
-  await upsertStrokes(transaction, workoutKey, strokes);
+  const workoutKey = await upsertWorkout(transaction, record);
+  await upsertSplits(transaction, workoutKey, record.splits);
+  await upsertStrokes(transaction, workoutKey, record.strokes);
 }
 
 /** As `mergeWorkoutRecord`, but `record.splits` is the complete list. */

@@ -1,6 +1,6 @@
 import { createPlaceholders, joinColumns } from '@/lib/db/sql';
 import type { SqlConnection, SqlReader, SqlValue } from '@/types/database';
-import type { Workout } from '@/types/workout';
+import type { Workout, WorkoutRecord } from '@/types/workout';
 import { getWorkoutDate } from '@/utils/localTime';
 
 const COLUMNS = [
@@ -34,16 +34,18 @@ const COLUMNS = [
   'createdAt',
 ] as const satisfies (keyof Workout)[];
 
-const INSERTED_COLUMNS = [...COLUMNS, 'localDate'] as const;
+const INSERTED_COLUMNS = [...COLUMNS, 'localDate', 'hasStrokes'] as const;
 
 // The rower may have edited the note before a late summary packet amends the totals.
-const UPDATED_COLUMNS = INSERTED_COLUMNS.filter((column) => column !== 'id' && column !== 'note');
+const UPDATED_COLUMNS = COLUMNS.filter((column) => column !== 'id' && column !== 'note');
 
 const UPSERT_SQL = `
   INSERT INTO workouts (${joinColumns(INSERTED_COLUMNS)})
   VALUES (${createPlaceholders(INSERTED_COLUMNS.length)})
   ON CONFLICT (id) DO UPDATE SET
     analysisVersion = 0,
+    localDate = excluded.localDate,
+    hasStrokes = hasStrokes OR excluded.hasStrokes,
     ${UPDATED_COLUMNS.map((column) => `${column} = excluded.${column}`).join(', ')}
   RETURNING workoutKey`;
 
@@ -77,13 +79,23 @@ export async function findWorkout(reader: SqlReader, workoutId: string): Promise
   return workout ?? null;
 }
 
+/** Reads a flag on the workout, so that History and Insights need not open the stroke table. */
+export async function hasStrokes(reader: SqlReader, workoutId: string): Promise<boolean> {
+  const sql = 'SELECT 1 FROM workouts WHERE id = ? AND hasStrokes';
+  return (await reader.getFirstAsync(sql, [workoutId])) !== null;
+}
+
 /** Returns the workout's key. An existing workout keeps its note, and its analysis becomes stale. */
-export async function upsertWorkout(transaction: SqlConnection, workout: Workout): Promise<number> {
+export async function upsertWorkout(
+  transaction: SqlConnection,
+  { workout, strokes }: WorkoutRecord,
+): Promise<number> {
   const row = {
     ...workout,
     intervals: workout.intervals && JSON.stringify(workout.intervals),
     isContinued: Number(workout.isContinued),
     localDate: getWorkoutDate(workout),
+    hasStrokes: Number(strokes.length > 0),
   };
   const [{ workoutKey }] = await transaction.getAllAsync<{ workoutKey: number }>(
     UPSERT_SQL,

@@ -1,4 +1,5 @@
 import { findWorkoutRecord } from '@/lib/db/workoutRecords';
+import { hasStrokes } from '@/lib/db/workoutRepository';
 import { createDatabaseFixture } from '@/tests/fixtures/database';
 import { buildRecord } from '@/tests/fixtures/workouts';
 
@@ -67,4 +68,18 @@ test('deletes strokes with their workout', async () => {
   await workoutWriter.deleteWorkout('a');
 
   expect(await database.getAllAsync('SELECT * FROM strokes', [])).toEqual([]);
+});
+
+test('reports no strokes for a workout saved without any', async () => {
+  const { database } = await createDatabaseFixture([{ ...record, strokes: [] }]);
+
+  expect(await hasStrokes(database, 'a')).toBe(false);
+});
+
+test('still reports strokes after an amendment that adds none', async () => {
+  const { database, workoutWriter } = await createDatabaseFixture([record]);
+
+  await workoutWriter.amendWorkout({ ...record, strokes: [] });
+
+  expect(await hasStrokes(database, 'a')).toBe(true);
 });

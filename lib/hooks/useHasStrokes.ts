@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { hasStrokes } from '@/lib/db/strokeQueries';
+import { hasStrokes } from '@/lib/db/workoutRepository';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import { queryKeys } from '@/lib/queryKeys';
 

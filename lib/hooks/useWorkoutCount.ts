@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { countSavedWorkouts } from '@/lib/db/workoutCount';
+import { countSavedWorkouts } from '@/lib/db/historyQueries';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import { queryKeys } from '@/lib/queryKeys';
 

@@ -87,7 +87,7 @@ test('backfills in batches after launch, with an event after each', async () => 
 test('ends a batch after one very long workout', async () => {
   const { database } = await createDatabaseFixture([
     RECORD,
-    buildRecord({ distanceM: 42_195, durationS: 10_000 }),
+    buildRecord({ distanceM: 100_000, durationS: 25_000 }),
   ]);
 
   expect(await analyzeBatch(database)).toBe(1);

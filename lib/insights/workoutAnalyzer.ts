@@ -1,9 +1,10 @@
 import { findBestEfforts } from '@/lib/analysis/bestEfforts';
 import { createHeartRateHistogram } from '@/lib/analysis/heartRateZones';
 import { analyzePacing } from '@/lib/analysis/pacing';
-import { findStaleWorkout, listStrokeSamples, storeAnalysis } from '@/lib/db/analysisRepository';
+import { findStaleWorkout, storeAnalysis } from '@/lib/db/analysisRepository';
 import { replaceBestEfforts } from '@/lib/db/bestEffortRepository';
 import { listSplits } from '@/lib/db/splitRepository';
+import { listStrokeSamples } from '@/lib/db/strokeRepository';
 import type { WorkoutWriter } from '@/lib/db/workoutWriter';
 import type { AnalysisInput } from '@/types/analysis';
 import type { Database, SqlConnection } from '@/types/database';
@@ -11,7 +12,7 @@ import { createEmitter, type Emitter } from '@/utils/emitter';
 
 // A batch holds the database, so it is kept short; the recorder and screens run between batches.
 const MAX_BATCH_WORKOUT_COUNT = 20;
-const MAX_BATCH_STROKE_COUNT = 3000;
+const MAX_BATCH_STROKE_COUNT = 8000;
 const BATCH_DELAY_MS = 40;
 const RETRY_DELAY_MS = 10_000;
 
@@ -21,7 +22,10 @@ export interface WorkoutAnalyzer {
   dispose(): void;
 }
 
-async function analyzeWorkout(transaction: SqlConnection, input: AnalysisInput): Promise<void> {
+export async function analyzeWorkout(
+  transaction: SqlConnection,
+  input: AnalysisInput,
+): Promise<void> {
   const { id, startedAt } = input.workout;
   const workoutKey = await storeAnalysis(transaction, id, {
     heartRateHistogram: createHeartRateHistogram(input),

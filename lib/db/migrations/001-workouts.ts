@@ -31,6 +31,7 @@ export const WORKOUTS_MIGRATION = `
     isContinued INTEGER NOT NULL,
     source TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
+    hasStrokes INTEGER NOT NULL,
     needsSyncJobs INTEGER NOT NULL DEFAULT 0,
     analysisVersion INTEGER NOT NULL DEFAULT 0
   );
@@ -73,6 +74,7 @@ export const WORKOUTS_MIGRATION = `
     isRest INTEGER NOT NULL,
     restElapsedS REAL NOT NULL,
     restDistanceM REAL NOT NULL,
+    pausedS REAL NOT NULL,
     isAfterGap INTEGER NOT NULL,
     PRIMARY KEY (workoutKey, "index")
   ) WITHOUT ROWID;
