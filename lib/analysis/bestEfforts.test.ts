@@ -124,6 +124,22 @@ describe('5 × 1,000 m', () => {
     expect(findBestEfforts(record)).toContainEqual({ key: '1000m', value: 200, scope: 'interval' });
   });
 
+  test('ignores the estimated result of an interval rowed before connecting', () => {
+    const splits = record.splits.map((split) => (split.index < 3 ? { ...split, rate: 0 } : split));
+    const strokes = record.strokes.filter((stroke) => stroke.intervalIndex >= 3);
+
+    expect(getValues({ ...record, splits, strokes })['1000m']).toBe(250);
+  });
+
+  test("does not count a part of an interval that equals another interval's target", () => {
+    const intervals = record.workout.intervals.map((interval, index) =>
+      index === 2 ? { ...interval, targetValue: 2000 } : interval,
+    );
+    const workout = { ...record.workout, intervals };
+
+    expect(getValues({ ...record, workout, strokes: [] })).toEqual({ '1000m': 250 });
+  });
+
   test('counts an interval but not the total when imported without strokes', () => {
     const workout = { ...record.workout, source: 'imported' };
 
@@ -161,6 +177,22 @@ describe('any workout', () => {
         expect(getValues(record)).toEqual(findEffortValuesByBruteForce(record));
       }),
       // Shrinking hundreds of strokes through a quadratic oracle takes many minutes.
+      { endOnFailure: true },
+    );
+  });
+
+  // A steady pace lets the search skip most blocks, which erratic strokes rarely do.
+  test('has the same efforts as the oracle when its pace changes only now and then', () => {
+    const steadySteps = fc
+      .tuple(fc.integer({ min: 1, max: 80 }), fc.record(stroke))
+      .map(([count, steadyStep]) => Array(count).fill(steadyStep));
+
+    fc.assert(
+      fc.property(fc.array(steadySteps, { minLength: 1, maxLength: 10 }), (stepLists) => {
+        const record = buildRecordFromSteps([stepLists.flat()]);
+
+        expect(getValues(record)).toEqual(findEffortValuesByBruteForce(record));
+      }),
       { endOnFailure: true },
     );
   });

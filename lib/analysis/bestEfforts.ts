@@ -7,7 +7,7 @@ import { START_POSITION } from '@/lib/analysis/timeline';
 import { findBestWindow } from '@/lib/analysis/windowSearch';
 import type { AnalysisInput, BestEffort, EffortStandard } from '@/types/analysis';
 import type { PieceTarget } from '@/types/plan';
-import type { Workout } from '@/types/workout';
+import type { Split, Workout } from '@/types/workout';
 import { truncateToInteger, truncateToTenth } from '@/utils/math';
 
 type Totals = Pick<Workout, 'distanceM' | 'durationS'>;
@@ -32,6 +32,13 @@ function isWholePiece({ workout, strokes }: AnalysisInput): boolean {
   return matchesTarget(workout, { type, targetValue });
 }
 
+function isWholeInterval({ intervals, source }: Workout, split: Split): boolean {
+  // An interval that the recorder never saw has no rate, and only an estimated share of the totals.
+  if (source === 'recorded' && split.rate === 0) return false;
+  const target = intervals?.at(split.index);
+  return target !== undefined && matchesTarget(split, target);
+}
+
 function createContinuousPiece(input: AnalysisInput): Piece {
   const { workout, strokes } = input;
   const finish = { t: workout.durationS, distanceM: workout.distanceM };
@@ -48,11 +55,9 @@ function listIntervalPieces({ workout, splits, strokes }: AnalysisInput): Piece[
   return splits.map((split) => {
     const start = finish;
     finish = { t: start.t + split.durationS, distanceM: start.distanceM + split.distanceM };
-    // Matched by value, since the splits of a continued workout start partway through its plan.
-    const isCompleted = workout.intervals?.some((interval) => matchesTarget(split, interval));
     return {
       scope: 'interval',
-      result: isCompleted ? split : null,
+      result: isWholeInterval(workout, split) ? split : null,
       runs: listSampleRuns(strokesByInterval.get(split.index) ?? [], start, finish).map(indexRun),
     };
   });

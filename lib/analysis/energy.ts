@@ -1,11 +1,11 @@
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+
 import { getProjectionTarget, projectFinish } from '@/lib/analysis/pieceProgress';
 import type { LiveWorkout } from '@/types/live';
 
 // The monitor assumes 25% efficiency, on top of a fixed rate for moving the body.
 const CALORIES_PER_WATT_HOUR = 4 * 0.8604;
 const BASE_CALORIES_PER_HOUR = 300;
-const SECONDS_PER_MINUTE = 60;
-const SECONDS_PER_HOUR = 3600;
 
 export function convertWattsToCaloriesPerHour(watts: number): number {
   return watts * CALORIES_PER_WATT_HOUR + BASE_CALORIES_PER_HOUR;
@@ -20,7 +20,7 @@ export function projectCalories({
 }: LiveWorkout): number | null {
   if (caloriesPerHour === null || smoothedPace === null) return null;
   const finish = projectFinish(piece, getProjectionTarget(piece), smoothedPace);
-  return calories + (caloriesPerHour * (finish.elapsedS - piece.elapsedS)) / SECONDS_PER_HOUR;
+  return calories + (caloriesPerHour * (finish.elapsedS - piece.elapsedS)) / secondsInHour;
 }
 
 /** Joules in one stroke at the current power and rate. Null when either is unknown. */
@@ -28,5 +28,5 @@ export function getStrokeWorkJ({
   watts,
   rate,
 }: Pick<LiveWorkout, 'watts' | 'rate'>): number | null {
-  return watts && rate ? (watts * SECONDS_PER_MINUTE) / rate : null;
+  return watts && rate ? (watts * secondsInMinute) / rate : null;
 }

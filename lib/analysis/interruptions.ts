@@ -1,11 +1,9 @@
 import { cumsum } from 'd3-array';
 
+import { MAX_STROKE_DISTANCE_M } from '@/lib/analysis/sampleRuns';
 import type { WorkoutRecord } from '@/types/workout';
 
-// Further than the flywheel runs on after the last stroke.
-const MIN_FINAL_GAP_M = 100;
-
-/** A place where a workout's strokes stop. A rest or pause covers no work distance. */
+/** A range of work distance without strokes. That of a rest or a pause is empty. */
 export interface Interruption {
   type: 'gap' | 'pause' | 'rest';
   fromM: number;
@@ -39,7 +37,7 @@ function listGapsAndPauses({ strokes }: WorkoutRecord): Interruption[] {
 function listFinalGap({ workout, strokes }: WorkoutRecord): Interruption[] {
   const fromM = strokes[strokes.length - 1]?.distanceM ?? 0;
   const toM = workout.distanceM;
-  return toM - fromM > MIN_FINAL_GAP_M ? [{ type: 'gap', fromM, toM }] : [];
+  return toM - fromM > MAX_STROKE_DISTANCE_M ? [{ type: 'gap', fromM, toM }] : [];
 }
 
 /** In order of distance. */

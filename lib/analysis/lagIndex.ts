@@ -4,12 +4,12 @@
 import type { SampleRun } from '@/lib/analysis/sampleRuns';
 
 /** Block `b` holds samples `b * BLOCK_SIZE` to `(b + 1) * BLOCK_SIZE`, both included. */
-export const BLOCK_SIZE = 16;
+export const BLOCK_SIZE = 12;
 
 export interface IndexedRun {
   run: SampleRun;
   secondsPerMeter: number;
-  lagsS: Float64Array;
+  lagsS: number[];
   blockMinLagsS: number[];
   blockMaxLagsS: number[];
 }
@@ -20,7 +20,7 @@ export function indexRun(run: SampleRun): IndexedRun {
   const secondsPerMeter = (timesS[lastIndex] - timesS[0]) / (distancesM[lastIndex] - distancesM[0]);
   const blockMinLagsS: number[] = [];
   const blockMaxLagsS: number[] = [];
-  const lagsS = new Float64Array(timesS.length);
+  const lagsS = new Array<number>(timesS.length);
   lagsS[0] = timesS[0] - distancesM[0] * secondsPerMeter;
   for (let blockStart = 0; blockStart < lastIndex; blockStart += BLOCK_SIZE) {
     const blockEnd = Math.min(blockStart + BLOCK_SIZE, lastIndex);

@@ -32,6 +32,12 @@ test('omits a brief remainder at the end', () => {
   expect(analyzeSplits([{}, {}, { distanceM: 10, durationS: 6 }]).splitPaces).toEqual([120, 120]);
 });
 
+test('omits a brief remainder at the start of a continued workout', () => {
+  const splits = [{ distanceM: 3, durationS: 0.6 }, {}, {}];
+
+  expect(analyzeSplits(splits, { isContinued: true }).splitPaces).toEqual([120, 120]);
+});
+
 test('keeps a short last interval that was planned', () => {
   const splits = [{}, { distanceM: 100, durationS: 20 }];
 

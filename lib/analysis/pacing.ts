@@ -6,18 +6,27 @@ import type { Split } from '@/types/workout';
 import { clamp, roundToDecimals } from '@/utils/math';
 
 const MAX_EVEN_DIFFERENCE_S = 1;
-const MIN_LAST_SPLIT_FRACTION = 0.25;
+const MIN_SPLIT_FRACTION = 0.25;
 
 type PacingInput = Pick<AnalysisInput, 'workout' | 'splits'>;
 
-/** Omits a brief remainder at the end, whose pace is mostly the flywheel running down. */
+function isRemainder(split: Split, adjacentSplit: Split): boolean {
+  return split.durationS < adjacentSplit.durationS * MIN_SPLIT_FRACTION;
+}
+
+/**
+ * Omits a brief remainder at the end, or at the start of a continued workout. Its pace is mostly
+ * rounding error or the flywheel running down.
+ */
 function listComparableSplits({ workout, splits }: PacingInput): Split[] {
   const rowedSplits = splits.filter((split) => split.distanceM > 0 && split.durationS > 0);
+  if (rowedSplits.length < 2) return rowedSplits;
+  const [first, second] = rowedSplits;
+  const [penultimate, last] = rowedSplits.slice(-2);
   const isLastSplitPlanned = workout.type === 'intervals' && workout.endReason === 'completed';
-  if (rowedSplits.length < 2 || isLastSplitPlanned) return rowedSplits;
-  const [previous, last] = rowedSplits.slice(-2);
-  const isRemainder = last.durationS < previous.durationS * MIN_LAST_SPLIT_FRACTION;
-  return isRemainder ? rowedSplits.slice(0, -1) : rowedSplits;
+  if (!isLastSplitPlanned && isRemainder(last, penultimate)) rowedSplits.pop();
+  if (workout.isContinued && isRemainder(first, second)) rowedSplits.shift();
+  return rowedSplits;
 }
 
 function getDurationToDistance(splits: readonly Split[], distanceM: number): number {

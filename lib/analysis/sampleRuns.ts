@@ -6,10 +6,58 @@ export const MAX_STROKE_DISTANCE_M = 60;
 
 /** Two or more samples with no rest or stopped clock between them. Both series strictly increase. */
 export interface SampleRun {
-  timesS: Float64Array;
-  distancesM: Float64Array;
-  /** Holds `index` when strokes are missing between samples `index - 1` and `index`. */
-  gapEndIndexes: Set<number>;
+  timesS: number[];
+  distancesM: number[];
+  /** The time of each sample that follows missing strokes. */
+  gapEndTimesS: Set<number>;
+}
+
+/** The runs of one piece, concatenated. */
+interface Samples extends SampleRun {
+  runStartIndexes: number[];
+  sampleCount: number;
+}
+
+// Visits every stroke, so it preallocates its arrays and makes no call for an ordinary stroke.
+function collectSamples(
+  strokes: readonly StrokeSample[],
+  start: Position,
+  { t: finishT, distanceM: finishM }: Position,
+): Samples {
+  const timesS = new Array<number>(strokes.length + 2);
+  const distancesM = new Array<number>(strokes.length + 2);
+  const gapEndTimesS = new Set<number>();
+  const runStartIndexes: number[] = [];
+  let { t: previousT, distanceM: previousM } = start;
+  let previousSegmentIndex = -1;
+  let sampleCount = 1;
+  timesS[0] = previousT;
+  distancesM[0] = previousM;
+
+  for (let index = 0; index < strokes.length; index += 1) {
+    const { t, distanceM, segmentIndex, isRest, isAfterGap } = strokes[index];
+    if (isRest || t <= previousT || distanceM <= previousM) continue;
+    if (t > finishT || distanceM > finishM) continue;
+    if (segmentIndex !== previousSegmentIndex) {
+      // The first run includes `start`, unless distance was rowed before connecting.
+      runStartIndexes.push(sampleCount === 1 && !isAfterGap ? 0 : sampleCount);
+      previousSegmentIndex = segmentIndex;
+    }
+    if (isAfterGap || distanceM - previousM > MAX_STROKE_DISTANCE_M) gapEndTimesS.add(t);
+    timesS[sampleCount] = t;
+    distancesM[sampleCount] = distanceM;
+    previousT = t;
+    previousM = distanceM;
+    sampleCount += 1;
+  }
+
+  if (finishT > previousT && finishM > previousM) {
+    if (finishM - previousM > MAX_STROKE_DISTANCE_M) gapEndTimesS.add(finishT);
+    timesS[sampleCount] = finishT;
+    distancesM[sampleCount] = finishM;
+    sampleCount += 1;
+  }
+  return { timesS, distancesM, gapEndTimesS, runStartIndexes, sampleCount };
 }
 
 /**
@@ -21,56 +69,14 @@ export function listSampleRuns(
   start: Position,
   finish: Position,
 ): SampleRun[] {
-  const timesS = new Float64Array(strokes.length + 2);
-  const distancesM = new Float64Array(strokes.length + 2);
-  const runs: { firstIndex: number; gapEndIndexes: Set<number> }[] = [];
-  const { t: finishT, distanceM: finishDistanceM } = finish;
-  timesS[0] = start.t;
-  distancesM[0] = start.distanceM;
-  let previousT = timesS[0];
-  let previousDistanceM = distancesM[0];
-  let previousSegmentIndex = -1;
-  let sampleCount = 1;
-
-  function markGapEnd(sampleIndex: number): void {
-    const run = runs[runs.length - 1];
-    run.gapEndIndexes.add(sampleIndex - run.firstIndex);
-  }
-
-  // This loop dominates the cost of best efforts, so its usual path makes no call.
-  for (let index = 0; index < strokes.length; index += 1) {
-    const { t, distanceM, segmentIndex, isRest, isAfterGap } = strokes[index];
-    if (isRest || t <= previousT || distanceM <= previousDistanceM) continue;
-    if (t > finishT || distanceM > finishDistanceM) continue;
-    if (segmentIndex !== previousSegmentIndex) {
-      // The first run includes `start`, unless distance was rowed before connecting.
-      const firstIndex = runs.length === 0 && !isAfterGap ? 0 : sampleCount;
-      runs.push({ firstIndex, gapEndIndexes: new Set() });
-      previousSegmentIndex = segmentIndex;
-    }
-    if (isAfterGap || distanceM - previousDistanceM > MAX_STROKE_DISTANCE_M)
-      markGapEnd(sampleCount);
-    timesS[sampleCount] = t;
-    distancesM[sampleCount] = distanceM;
-    previousT = t;
-    previousDistanceM = distanceM;
-    sampleCount += 1;
-  }
-
-  if (runs.length > 0 && finishT > previousT && finishDistanceM > previousDistanceM) {
-    if (finishDistanceM - previousDistanceM > MAX_STROKE_DISTANCE_M) markGapEnd(sampleCount);
-    timesS[sampleCount] = finishT;
-    distancesM[sampleCount] = finishDistanceM;
-    sampleCount += 1;
-  }
-
-  return runs
-    .map(({ firstIndex, gapEndIndexes }, runIndex) => {
-      const endIndex = runs.at(runIndex + 1)?.firstIndex ?? sampleCount;
+  const samples = collectSamples(strokes, start, finish);
+  return samples.runStartIndexes
+    .map((startIndex, runIndex) => {
+      const endIndex = samples.runStartIndexes.at(runIndex + 1) ?? samples.sampleCount;
       return {
-        timesS: timesS.subarray(firstIndex, endIndex),
-        distancesM: distancesM.subarray(firstIndex, endIndex),
-        gapEndIndexes,
+        timesS: samples.timesS.slice(startIndex, endIndex),
+        distancesM: samples.distancesM.slice(startIndex, endIndex),
+        gapEndTimesS: samples.gapEndTimesS,
       };
     })
     .filter((run) => run.timesS.length >= 2);

@@ -1,4 +1,4 @@
-import { mean, range } from 'd3-array';
+import { mean, range, rollup, sum } from 'd3-array';
 
 import type { Stroke } from '@/types/workout';
 
@@ -21,12 +21,28 @@ function interpolateForce(curve: readonly number[], driveFraction: number): numb
   return before + (after - before) * (position % 1);
 }
 
-/** Curves differ in length, so each is read at the same fractions of its own drive. */
+/** The sample-by-sample sum of `curves`, which have one length. */
+function sumCurves(curves: readonly number[][]): number[] {
+  const sums = curves[0].map(() => 0);
+  for (const curve of curves) {
+    for (let index = 0; index < sums.length; index += 1) sums[index] += curve[index];
+  }
+  return sums;
+}
+
+/**
+ * Curves differ in length, so each is read at the same fractions of its own drive. Interpolation is
+ * linear, so the curves of one length are summed first and interpolated once.
+ */
 function averageCurves(curves: readonly number[][]): number[] {
-  return range(PROFILE_SAMPLE_COUNT).flatMap(
-    (index) =>
-      mean(curves, (curve) => interpolateForce(curve, index / (PROFILE_SAMPLE_COUNT - 1))) ?? [],
-  );
+  if (curves.length === 0) return [];
+  const sumsByLength = rollup(curves, sumCurves, (curve) => curve.length);
+  return range(PROFILE_SAMPLE_COUNT).map((index) => {
+    const driveFraction = index / (PROFILE_SAMPLE_COUNT - 1);
+    return (
+      sum(sumsByLength.values(), (sums) => interpolateForce(sums, driveFraction)) / curves.length
+    );
+  });
 }
 
 function averageMeasurement(

@@ -3,7 +3,7 @@ import type { PieceTarget } from '@/types/plan';
 
 /** Windows of `length` on `axis`, which is the run's times or its distances. */
 interface WindowShape {
-  axis: Float64Array;
+  axis: number[];
   length: number;
 }
 
@@ -12,34 +12,47 @@ interface WindowShape {
  * either end on a sample. The first of those windows ends in `endBlock`.
  */
 function searchBlock(
-  { run: { gapEndIndexes }, lagsS }: IndexedRun,
+  { run: { timesS, gapEndTimesS }, lagsS }: IndexedRun,
   { axis, length }: WindowShape,
   startBlock: number,
   endBlock: number,
   minIncreaseS: number,
 ): number {
   const lastIndex = axis.length - 1;
-  const lastStartIndex = Math.min((startBlock + 1) * BLOCK_SIZE, lastIndex);
-  let startIndex = startBlock * BLOCK_SIZE;
+  const firstStartIndex = startBlock * BLOCK_SIZE;
+  const lastStartIndex = Math.min(firstStartIndex + BLOCK_SIZE, lastIndex);
+  const firstEnd = axis[firstStartIndex] + length;
   let endIndex = endBlock * BLOCK_SIZE;
-  while (axis[endIndex] < axis[startIndex] + length) endIndex += 1;
+  while (axis[endIndex] < firstEnd) endIndex += 1;
 
-  while (startIndex <= lastStartIndex && endIndex <= lastIndex) {
-    const excess = axis[endIndex] - (axis[startIndex] + length);
-    // The window ends before `endIndex` if the two samples are too far apart, and otherwise starts
-    // before `startIndex`. Either way, one end is interpolated.
-    const index = excess >= 0 ? endIndex : startIndex;
-    const lagSlope = (lagsS[index] - lagsS[index - 1]) / (axis[index] - axis[index - 1]);
-    const increaseS = lagsS[endIndex] - lagsS[startIndex] - excess * lagSlope;
-    if (increaseS < minIncreaseS && (excess === 0 || !gapEndIndexes.has(index)))
+  for (let startIndex = firstStartIndex; startIndex <= lastStartIndex; startIndex += 1) {
+    const start = axis[startIndex];
+    const end = start + length;
+    const startLagS = lagsS[startIndex];
+
+    // The windows that end on a sample and start between `startIndex - 1` and `startIndex`.
+    while (axis[endIndex] < end) {
+      const fraction = (end - axis[endIndex]) / (start - axis[startIndex - 1]);
+      const increaseS =
+        lagsS[endIndex] - startLagS + fraction * (startLagS - lagsS[startIndex - 1]);
+      if (increaseS < minIncreaseS && !gapEndTimesS.has(timesS[startIndex]))
+        minIncreaseS = increaseS;
+      if (endIndex === lastIndex) return minIncreaseS;
+      endIndex += 1;
+    }
+
+    // The window that starts on `startIndex` and ends between `endIndex - 1` and `endIndex`.
+    const afterEnd = axis[endIndex];
+    const endLagS = lagsS[endIndex];
+    const fraction = (afterEnd - end) / (afterEnd - axis[endIndex - 1]);
+    const increaseS = endLagS - startLagS - fraction * (endLagS - lagsS[endIndex - 1]);
+    if (increaseS < minIncreaseS && (fraction === 0 || !gapEndTimesS.has(timesS[endIndex])))
       minIncreaseS = increaseS;
-    if (excess >= 0) startIndex += 1;
-    else endIndex += 1;
   }
   return minIncreaseS;
 }
 
-/** Searches the most promising block first, and then only those that could still beat it. */
+/** Searches the block with the least lower bound, and then only those that could still beat it. */
 function findMinLagIncrease(indexedRun: IndexedRun, shape: WindowShape): number {
   const { blockMinLagsS, blockMaxLagsS } = indexedRun;
   const { axis, length } = shape;
@@ -47,7 +60,7 @@ function findMinLagIncrease(indexedRun: IndexedRun, shape: WindowShape): number 
   const lastPosition = axis[axis.length - 1];
   const lowerBoundsS: number[] = [];
   const endBlocks: number[] = [];
-  let firstBlock = 0;
+  let minBoundBlock = 0;
   let end = axis[0] + length;
   let endBlock = 0;
   while (endBlock < lastBlock && axis[(endBlock + 1) * BLOCK_SIZE] < end) endBlock += 1;
@@ -60,12 +73,18 @@ function findMinLagIncrease(indexedRun: IndexedRun, shape: WindowShape): number 
       if (blockMinLagsS[endBlock] < minEndLagS) minEndLagS = blockMinLagsS[endBlock];
     }
     lowerBoundsS[block] = minEndLagS - blockMaxLagsS[block];
-    if (lowerBoundsS[block] < lowerBoundsS[firstBlock]) firstBlock = block;
+    if (lowerBoundsS[block] < lowerBoundsS[minBoundBlock]) minBoundBlock = block;
   }
 
-  let minIncreaseS = searchBlock(indexedRun, shape, firstBlock, endBlocks[firstBlock], Infinity);
+  let minIncreaseS = searchBlock(
+    indexedRun,
+    shape,
+    minBoundBlock,
+    endBlocks[minBoundBlock],
+    Infinity,
+  );
   for (let block = 0; block < lowerBoundsS.length; block += 1) {
-    if (lowerBoundsS[block] < minIncreaseS && block !== firstBlock) {
+    if (lowerBoundsS[block] < minIncreaseS && block !== minBoundBlock) {
       minIncreaseS = searchBlock(indexedRun, shape, block, endBlocks[block], minIncreaseS);
     }
   }
