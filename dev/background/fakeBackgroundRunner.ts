@@ -5,7 +5,8 @@ import type { BackgroundRunner } from '@/types/background';
 interface FakeBackgroundState {
   isServiceRunning: boolean;
   isSyncScheduled: boolean;
-  /** Rejects a start, as Android does while the app is in the background. */
+  isReopenNotificationShown: boolean;
+  /** Rejects the start of a stopped service, as Android does in the background. */
   isStartRefused: boolean;
 }
 
@@ -17,15 +18,19 @@ export function createFakeBackgroundRunner(): FakeBackgroundRunner {
   const store = createStore<FakeBackgroundState>(() => ({
     isServiceRunning: false,
     isSyncScheduled: false,
+    isReopenNotificationShown: false,
     isStartRefused: false,
   }));
   return {
     store,
     async startRecordingService() {
-      if (store.getState().isStartRefused) throw new Error('Start failed: isStartRefused = true');
-      store.setState({ isServiceRunning: true });
+      const { isServiceRunning, isStartRefused } = store.getState();
+      if (isServiceRunning) return;
+      if (isStartRefused) throw new Error('Start failed: isStartRefused = true');
+      store.setState({ isServiceRunning: true, isReopenNotificationShown: false });
     },
     stopRecordingService: () => store.setState({ isServiceRunning: false }),
+    showReopenNotification: () => store.setState({ isReopenNotificationShown: true }),
     scheduleBackgroundSync: async () => store.setState({ isSyncScheduled: true }),
   };
 }

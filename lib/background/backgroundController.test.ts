@@ -21,6 +21,10 @@ function isServiceRunning() {
   return backgroundRunner.store.getState().isServiceRunning;
 }
 
+function isReopenNotificationShown() {
+  return backgroundRunner.store.getState().isReopenNotificationShown;
+}
+
 function setMonitorStatus(status) {
   monitorStore.setState({ status });
 }
@@ -37,6 +41,22 @@ test('runs no service while it looks for the monitor', () => {
   setMonitorStatus('reconnecting');
 
   expect(isServiceRunning()).toBe(false);
+});
+
+test('starts no service when the app enters the background without a monitor', () => {
+  lifecycle.setForeground(false);
+
+  expect(isServiceRunning()).toBe(false);
+});
+
+test('asks the rower to reopen the app when a start is refused', async () => {
+  lifecycle.setForeground(false);
+  backgroundRunner.store.setState({ isStartRefused: true });
+
+  setMonitorStatus('connected');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(isReopenNotificationShown()).toBe(true);
 });
 
 test('repeats a refused start when the app enters the foreground', () => {
@@ -78,9 +98,23 @@ describe('with a connected monitor', () => {
     expect(isServiceRunning()).toBe(false);
   });
 
-  test('stops the service when a sent workout is not started within 10 minutes', () => {
-    setWorkoutPhase('waiting');
+  test('shows no notification at the idle timeout in the foreground', () => {
     jest.advanceTimersByTime(10 * MINUTE_MS);
+
+    expect(isReopenNotificationShown()).toBe(false);
+  });
+
+  test('restarts the service when the app leaves the foreground after the idle timeout', () => {
+    jest.advanceTimersByTime(10 * MINUTE_MS);
+
+    lifecycle.setForeground(false);
+
+    expect(isServiceRunning()).toBe(true);
+  });
+
+  test('stops the service when a sent workout is not started within an hour', () => {
+    setWorkoutPhase('waiting');
+    jest.advanceTimersByTime(60 * MINUTE_MS);
 
     expect(isServiceRunning()).toBe(false);
   });
@@ -126,5 +160,44 @@ describe('with a connected monitor', () => {
     jest.advanceTimersByTime(10 * MINUTE_MS);
 
     expect(isServiceRunning()).toBe(false);
+  });
+});
+
+describe('in the background, where a stopped service cannot be restarted', () => {
+  beforeEach(() => {
+    setMonitorStatus('connected');
+    lifecycle.setForeground(false);
+    backgroundRunner.store.setState({ isStartRefused: true });
+  });
+
+  test('keeps the service through a disconnection shorter than 60 s', () => {
+    setMonitorStatus('reconnecting');
+    jest.advanceTimersByTime(MINUTE_MS - 1);
+    setMonitorStatus('connected');
+    jest.advanceTimersByTime(MINUTE_MS);
+
+    expect(isServiceRunning()).toBe(true);
+  });
+
+  test('stops the service 60 s after a disconnection', () => {
+    setMonitorStatus('reconnecting');
+    jest.advanceTimersByTime(MINUTE_MS);
+
+    expect(isServiceRunning()).toBe(false);
+  });
+
+  test('keeps the service for a sent workout that starts 30 minutes later', () => {
+    setWorkoutPhase('waiting');
+    jest.advanceTimersByTime(30 * MINUTE_MS);
+
+    setWorkoutPhase('rowing');
+
+    expect(isServiceRunning()).toBe(true);
+  });
+
+  test('asks the rower to reopen the app at the idle timeout', () => {
+    jest.advanceTimersByTime(10 * MINUTE_MS);
+
+    expect(isReopenNotificationShown()).toBe(true);
   });
 });

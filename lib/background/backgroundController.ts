@@ -1,11 +1,13 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { RECONNECT_TIMEOUT_MS } from '@/lib/recording/timeouts';
 import type { BackgroundRunner } from '@/types/background';
 import type { RecorderState } from '@/types/live';
 import type { MonitorState } from '@/types/monitor';
 import type { AppLifecycle } from '@/types/services';
 
-const IDLE_TIMEOUT_MS = 10 * 60_000;
+/** By recorder status. A sent workout gets longer, because the rower may warm up first. */
+const IDLE_TIMEOUTS_MS = { idle: 10 * 60_000, waiting: 60 * 60_000 };
 
 interface BackgroundDependencies {
   backgroundRunner: BackgroundRunner;
@@ -34,19 +36,27 @@ export function createBackgroundController({
   monitorStore,
   recorderStore,
 }: BackgroundDependencies): { dispose(): void } {
-  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+  let stopTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleIdleTimeout(): void {
+    backgroundRunner.stopRecordingService();
+    if (!lifecycle.isForeground()) backgroundRunner.showReopenNotification();
+  }
 
   function updateRecordingService(): void {
-    clearTimeout(idleTimer);
-    const isRecording = getRecorderStatus(recorderStore.getState()) === 'recording';
-    if (!isRecording && !isConnected(monitorStore.getState())) {
+    clearTimeout(stopTimer);
+    const recorderStatus = getRecorderStatus(recorderStore.getState());
+    if (recorderStatus === 'recording' || isConnected(monitorStore.getState())) {
+      // A refused start is repeated when the app returns to the foreground.
+      backgroundRunner.startRecordingService().catch(backgroundRunner.showReopenNotification);
+      if (recorderStatus !== 'recording')
+        stopTimer = setTimeout(handleIdleTimeout, IDLE_TIMEOUTS_MS[recorderStatus]);
+    } else if (lifecycle.isForeground()) {
       backgroundRunner.stopRecordingService();
-      return;
+    } else {
+      // A reconnection in the background could not restart the service.
+      stopTimer = setTimeout(backgroundRunner.stopRecordingService, RECONNECT_TIMEOUT_MS);
     }
-    // A refused start is repeated when the app returns to the foreground.
-    backgroundRunner.startRecordingService().catch(() => undefined);
-    if (!isRecording)
-      idleTimer = setTimeout(() => backgroundRunner.stopRecordingService(), IDLE_TIMEOUT_MS);
   }
 
   const subscriptions = [
@@ -63,7 +73,7 @@ export function createBackgroundController({
 
   return {
     dispose() {
-      clearTimeout(idleTimer);
+      clearTimeout(stopTimer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
     },
   };

@@ -10,10 +10,13 @@ const RECORDING_TASK_NAME = 'PacelaneRecording';
 const SYNC_TASK_NAME = 'pacelane-sync';
 const SYNC_INTERVAL_MINUTES = 15;
 
+interface RecordingServiceModule {
+  start(): Promise<void>;
+  showReopenNotification(): void;
+}
+
 // Null on iOS, where the bluetooth-central background mode wakes the app for each packet.
-const recordingService = requireOptionalNativeModule<{ start(): Promise<void> }>(
-  'RecordingService',
-);
+const recordingService = requireOptionalNativeModule<RecordingServiceModule>('RecordingService');
 
 let recordingTask: Promise<void> | undefined;
 let finishRecordingTask: (() => void) | undefined;
@@ -31,6 +34,16 @@ export function defineBackgroundTasks(runSyncQueue: () => Promise<void>): void {
   );
 }
 
+/** Asks once, because the prompt causes a lifecycle event and so another start of the service. */
+function requestNotificationPermission(): void {
+  if (hasRequestedNotificationPermission) return;
+  hasRequestedNotificationPermission = true;
+  // A refusal, or the rejection when no activity exists, only hides the notifications.
+  PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS).catch(
+    () => undefined,
+  );
+}
+
 export const backgroundRunner: BackgroundRunner = {
   async startRecordingService() {
     if (recordingService === null) return;
@@ -38,16 +51,13 @@ export const backgroundRunner: BackgroundRunner = {
       finishRecordingTask = resolve;
     });
     await recordingService.start();
-
-    // A refusal only hides the notification. The prompt causes a lifecycle event, and so a start.
-    if (hasRequestedNotificationPermission) return;
-    hasRequestedNotificationPermission = true;
-    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+    requestNotificationPermission();
   },
   stopRecordingService() {
     finishRecordingTask?.();
     recordingTask = undefined;
   },
+  showReopenNotification: () => recordingService?.showReopenNotification(),
   scheduleBackgroundSync: () =>
     registerTaskAsync(SYNC_TASK_NAME, { minimumInterval: SYNC_INTERVAL_MINUTES }),
 };
