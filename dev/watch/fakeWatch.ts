@@ -47,10 +47,11 @@ export function createFakeWatch(getEffort: () => number): FakeWatch {
 
   function sendSample(): void {
     sensor.advance(SAMPLE_INTERVAL_MS / 1000, getEffort(), true);
-    if (sensor.reportedHr !== null)
-      sendToPhone({ type: 'heartRate', bpm: sensor.reportedHr, sampledAt: Date.now() });
+    const now = Date.now();
     sendToPhone({ type: 'ping' });
-    if (Date.now() >= stopAt) store.setState({ isRunning: false });
+    if (sensor.reportedHr !== null)
+      sendToPhone({ type: 'heartRate', bpm: sensor.reportedHr, sampledAt: now, sentAt: now });
+    if (now >= stopAt) store.setState({ isRunning: false });
   }
 
   store.subscribe((state, previousState) => {

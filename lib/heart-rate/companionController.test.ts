@@ -74,6 +74,14 @@ test.each([
   expect(getSentTypes()).toEqual([expectedType]);
 });
 
+test('answers a reading outside a workout', () => {
+  const { emitHeartRate, getSentTypes } = createFixture();
+
+  emitHeartRate(80);
+
+  expect(getSentTypes()).toEqual(['idle']);
+});
+
 test('does not carry a lost signal into the next workout', () => {
   const { watch, emitHeartRate, setLiveWorkout } = createFixture();
   emitHeartRate(142);

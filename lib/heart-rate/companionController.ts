@@ -38,6 +38,10 @@ export function createCompanionController({
     watchConnection.sendMessage(JSON.stringify(message)).catch(() => undefined);
   }
 
+  function sendStateIfDue(): void {
+    if (Math.abs(Date.now() - lastSentAt) >= MIN_UPDATE_INTERVAL_MS) sendState();
+  }
+
   function startCompanion(): void {
     // A failure must not affect the workout, and the companion has its own Start button.
     watchConnection.startCompanion().catch(() => undefined);
@@ -45,20 +49,24 @@ export function createCompanionController({
 
   function handleRecorderChange(state: RecorderState, previousState: RecorderState): void {
     if (!settings.getState().isWatchEnabled) return;
-    if (state.liveWorkout?.id === previousState.liveWorkout?.id) {
-      if (Math.abs(Date.now() - lastSentAt) >= MIN_UPDATE_INTERVAL_MS) sendState();
-      return;
-    }
+    if (state.liveWorkout?.id === previousState.liveWorkout?.id) return sendStateIfDue();
     // The companion stops between workouts, which the next workout must not report as a loss.
     if (watch.store.getState().isLost) watch.clearReading();
     if (state.liveWorkout !== null) startCompanion();
     sendState();
   }
 
+  function answerMessage(text: string): void {
+    const type = parseWatchMessage(text)?.type;
+    if (type === 'ping') sendState();
+    // A sleeping Wear OS watch sends readings but no pings. In a workout it gets updates anyway.
+    if (type === 'heartRate' && recorderStore.getState().liveWorkout === null) sendStateIfDue();
+  }
+
   const subscriptions = [
     recorderStore.subscribe(handleRecorderChange),
     watchConnection.subscribe((event) => {
-      if (event.type === 'message' && parseWatchMessage(event.text)?.type === 'ping') sendState();
+      if (event.type === 'message') answerMessage(event.text);
     }),
     settings.subscribe(({ isWatchEnabled }, previousSettings) => {
       if (isWatchEnabled === previousSettings.isWatchEnabled) return;

@@ -7,7 +7,7 @@ describe('parseWatchMessage', () => {
   test('accepts exactly the readings from 25 to 250 bpm', () => {
     fc.assert(
       fc.property(fc.integer({ min: -10, max: 300 }), fc.nat(), (bpm, sampledAt) => {
-        const message = { type: 'heartRate', bpm, sampledAt };
+        const message = { type: 'heartRate', bpm, sampledAt, sentAt: sampledAt };
 
         expect(parseWatchMessage(JSON.stringify(message))).toEqual(
           bpm >= 25 && bpm <= 250 ? message : undefined,
@@ -26,7 +26,7 @@ describe('parseWatchMessage', () => {
 
   test.each([
     '{"type":"heartRate","bpm":140}',
-    '{"type":"heartRate","bpm":"140","sampledAt":1}',
+    '{"type":"heartRate","bpm":"140","sampledAt":1,"sentAt":1}',
     '{"type":"cadence"}',
   ])('rejects %s', (text) => {
     expect(parseWatchMessage(text)).toBeUndefined();

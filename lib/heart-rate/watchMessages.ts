@@ -14,6 +14,7 @@ const watchMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('heartRate'),
     bpm: z.number().int().min(MIN_BPM).max(MAX_BPM),
     sampledAt: z.number(),
+    sentAt: z.number(),
   }),
   z.object({ type: z.literal('ping') }),
 ]);

@@ -40,7 +40,18 @@ test.each([
   expect(watch.store.getState().reading.bpm).toBe(142);
 });
 
-test('limits sampledAt to the current time when the watch clock is ahead', () => {
+test.each([
+  ['ahead', 120_000],
+  ['behind', -120_000],
+])('converts sampledAt from a watch clock that is 2 minutes %s', (_direction, skewMs) => {
+  const { watch, emitHeartRate } = createWatchFixture();
+
+  emitHeartRate(142, NOW + skewMs - 3000, NOW + skewMs);
+
+  expect(watch.store.getState().reading).toMatchObject({ bpm: 142, sampledAt: NOW - 3000 });
+});
+
+test('limits sampledAt to the current time', () => {
   const { watch, emitHeartRate } = createWatchFixture();
 
   emitHeartRate(142, NOW + 3000);

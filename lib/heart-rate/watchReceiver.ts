@@ -1,12 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { parseWatchMessage } from '@/lib/heart-rate/watchMessages';
+import { MAX_READING_AGE_MS } from '@/lib/recording/timeouts';
 import type { SettingsStore } from '@/lib/settings/settings';
 import type { HeartRateReading } from '@/types/live';
 import type { AppLifecycle, DeviceInfo } from '@/types/services';
 import type { WatchAvailability, WatchConnection } from '@/types/watch';
-
-const MAX_READING_AGE_MS = 15_000;
 
 export interface WatchState {
   /** Null until the platform has answered. */
@@ -43,27 +42,31 @@ export function createWatchReceiver({
     isLost: false,
   }));
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
-  /** By the watch's clock, which can be slightly ahead of the phone's. */
+  /** By the watch's clock. */
   let lastSampledAt = -Infinity;
 
-  function isRecent(timestamp: number): boolean {
-    return Math.abs(Date.now() - timestamp) <= MAX_READING_AGE_MS;
+  function isRepeated(sampledAt: number): boolean {
+    // A longer step backwards means that the watch's clock was set back.
+    return sampledAt <= lastSampledAt && lastSampledAt - sampledAt <= MAX_READING_AGE_MS;
   }
 
   function receiveMessage(text: string): void {
     const message = parseWatchMessage(text);
     if (message?.type !== 'heartRate' || !settings.getState().isWatchEnabled) return;
-    // `lastSampledAt` stops being recent when the clock is set back, and then blocks nothing.
-    const isRepeated = isRecent(lastSampledAt) && message.sampledAt <= lastSampledAt;
-    if (isRepeated || !isRecent(message.sampledAt)) return;
+    const { bpm, sampledAt, sentAt } = message;
+    // Both timestamps are by the watch's clock, which can differ from the phone's.
+    const ageMs = sentAt - sampledAt;
+    if (Math.abs(ageMs) > MAX_READING_AGE_MS || isRepeated(sampledAt)) return;
+    lastSampledAt = sampledAt;
+    setReading({ bpm, sampledAt: Date.now() - Math.max(ageMs, 0), source });
+  }
 
-    lastSampledAt = message.sampledAt;
-    const sampledAt = Math.min(message.sampledAt, Date.now());
-    store.setState({ reading: { bpm: message.bpm, sampledAt, source }, isLost: false });
+  function setReading(reading: HeartRateReading): void {
+    store.setState({ reading, isLost: false });
     clearTimeout(expiryTimer);
     expiryTimer = setTimeout(
       () => store.setState({ reading: null, isLost: true }),
-      sampledAt + MAX_READING_AGE_MS - Date.now(),
+      reading.sampledAt + MAX_READING_AGE_MS - Date.now(),
     );
   }
 
