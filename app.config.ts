@@ -101,7 +101,7 @@ const config: ExpoConfig = {
       'react-native-health',
       {
         healthSharePermission:
-          'Pacelane reads heart rate from your Apple Watch and to complete rows restored from iCloud, and your body weight when you ask it to.',
+          'Pacelane reads your heart rate to show it while you row and to complete rows restored from iCloud. It reads your body weight when you ask it to.',
         healthUpdatePermission:
           'Pacelane saves each row as a workout with its distance, energy and heart rate.',
       },

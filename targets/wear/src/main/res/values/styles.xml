@@ -1,5 +1,12 @@
 <!-- plugins/withWearCompanion.ts generates the colours and copies the font. -->
 <resources>
+  <!-- Google Play rejects a watch app that does not start with its 48 dp icon on black. -->
+  <style name="SplashTheme" parent="Theme.SplashScreen">
+    <item name="windowSplashScreenAnimatedIcon">@drawable/splash_icon</item>
+    <item name="windowSplashScreenBackground">@android:color/black</item>
+    <item name="postSplashScreenTheme">@android:style/Theme.DeviceDefault</item>
+  </style>
+
   <style name="Text">
     <item name="android:layout_width">wrap_content</item>
     <item name="android:layout_height">wrap_content</item>
