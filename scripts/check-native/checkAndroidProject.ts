@@ -80,6 +80,13 @@ function checkWearModule(androidDirectory: string): void {
   runCheck('the Wear module is part of the Gradle build', () =>
     assertFileIncludes(join(androidDirectory, 'settings.gradle'), "include ':wear'"),
   );
+  runCheck("the Wear module takes the phone's application ID and certificate", () =>
+    assertFileIncludes(
+      join(androidDirectory, 'wear/build.gradle'),
+      'applicationId phoneApp.defaultConfig.applicationId',
+      'signingConfig phoneApp.buildTypes.release.signingConfig',
+    ),
+  );
   runCheck('the Wear module is a watch app with a health service', () =>
     assertFileIncludes(
       join(sourceDirectory, 'AndroidManifest.xml'),

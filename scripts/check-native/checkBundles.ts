@@ -7,6 +7,12 @@ import {
 } from '@/scripts/check-native/exportBundles';
 import { runCheck } from '@/scripts/check-native/runCheck';
 
+/** Libraries that only the other platform links or uses. */
+const EXCLUDED_LIBRARIES: Record<string, RegExp> = {
+  ios: /\/(react-native-health-connect|google-signin)\//,
+  android: /\/(react-native-health|react-native-cloud-storage|icloud-query)\//,
+};
+
 export function checkBundles(): void {
   for (const { platform, sizeMb, sources, sourcesContent } of exportBundles()) {
     runCheck(`${platform} bundle holds the device services`, () =>
@@ -15,6 +21,12 @@ export function checkBundles(): void {
     runCheck(`${platform} bundle holds nothing from dev/, scripts/ or tests/`, () =>
       assert.deepEqual(
         sources.filter((path) => /^\/(dev|scripts|tests)\//.test(path)),
+        [],
+      ),
+    );
+    runCheck(`${platform} bundle holds no library of the other platform`, () =>
+      assert.deepEqual(
+        sources.filter((path) => EXCLUDED_LIBRARIES[platform].test(path)),
         [],
       ),
     );

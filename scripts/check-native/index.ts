@@ -1,10 +1,12 @@
-// Usage: npm run check:native -- [swift] [prebuild] [bundles]
+// Usage: npm run check:native -- [swift] [names] [prebuild] [bundles]
 import { checkBundles } from '@/scripts/check-native/checkBundles';
 import { checkPrebuild } from '@/scripts/check-native/checkPrebuild';
+import { checkSharedNames } from '@/scripts/check-native/checkSharedNames';
 import { checkSwiftSyntax } from '@/scripts/check-native/checkSwiftSyntax';
 
 const PARTS: Record<string, () => void> = {
   swift: checkSwiftSyntax,
+  names: checkSharedNames,
   prebuild: checkPrebuild,
   bundles: checkBundles,
 };
