@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AuthBrowser } from '@/types/network';
 
-export interface FakeUser {
+interface FakeUser {
   id: number;
   username: string;
   firstName: string;

@@ -2,7 +2,7 @@ import type { FakeRequest } from '@/dev/sync/fakeApi';
 
 const HEADER_TERMINATOR = '\r\n\r\n';
 
-export interface ParsedPart {
+interface ParsedPart {
   /** The form field's name, or null in a `multipart/related` body. */
   name: string | null;
   bytes: Uint8Array;

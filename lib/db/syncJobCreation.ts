@@ -14,8 +14,20 @@ const ELIGIBILITY_CONDITIONS: Record<DestinationId, string> = {
   cloud: 'TRUE',
 };
 
+/** An amendment can take a workout below the Logbook's minimum before its first send. */
+function deleteIneligibleLogbookJobs(transaction: SqlConnection): Promise<unknown> {
+  return transaction.runAsync(
+    `DELETE FROM syncJobs
+     WHERE workoutId IN (
+       SELECT id FROM workouts WHERE needsSyncJobs = 1 AND NOT (${ELIGIBILITY_CONDITIONS.logbook})
+     ) AND destination = 'logbook' AND isRequested = 0 AND lastAttemptAt IS NULL AND remoteId IS NULL`,
+    [],
+  );
+}
+
 /** Creates the missing jobs of workouts flagged `needsSyncJobs`, and clears the flags. */
 export async function createJobsForFlaggedWorkouts(transaction: SqlConnection): Promise<void> {
+  await deleteIneligibleLogbookJobs(transaction);
   for (const { destination, accountId, enabled, connectedAt } of await listConnections(
     transaction,
   )) {
@@ -74,9 +86,9 @@ export async function createOrRestartJob(
   { destination, accountId }: Connection,
 ): Promise<void> {
   await transaction.runAsync(
-    `INSERT INTO syncJobs (workoutId, destination, accountId, state)
-     SELECT id, ?, ?, 'pending' FROM workouts WHERE id = ? AND status = 'saved'
-     ON CONFLICT DO UPDATE SET isBacklog = 0, ${RESTART_ASSIGNMENTS}
+    `INSERT INTO syncJobs (workoutId, destination, accountId, state, isRequested)
+     SELECT id, ?, ?, 'pending', 1 FROM workouts WHERE id = ? AND status = 'saved'
+     ON CONFLICT DO UPDATE SET isRequested = 1, isBacklog = 0, ${RESTART_ASSIGNMENTS}
      WHERE state NOT IN ('inFlight', 'sent')`,
     [destination, accountId, workoutId],
   );

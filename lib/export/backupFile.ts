@@ -26,7 +26,7 @@ export interface Backup {
   remoteCopies: RemoteCopy[];
 }
 
-export type BackupFault = 'corrupt' | 'newerFormat';
+type BackupFault = 'corrupt' | 'newerFormat';
 
 function hasIncreasingIndexes(items: { index: number }[]): boolean {
   return pairs(items).every(([previous, next]) => next.index > previous.index);

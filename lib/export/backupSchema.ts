@@ -90,6 +90,7 @@ export const strokeSchema = z.object({
   isRest: z.boolean(),
   restElapsedS: measurement,
   restDistanceM: measurement,
+  pausedS: measurement,
   isAfterGap: z.boolean(),
 }) satisfies z.ZodType<Stroke, z.ZodTypeDef, unknown>;
 

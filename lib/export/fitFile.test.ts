@@ -114,6 +114,18 @@ test('stops the timer for a pause', async () => {
   ]);
 });
 
+test('gives each pause its own length', async () => {
+  const strokes = [
+    buildStroke({ t: 100, distanceM: 400 }),
+    buildStroke({ t: 200, distanceM: 800, pausedS: 10 }),
+    buildStroke({ t: 300, distanceM: 1200, pausedS: 310 }),
+  ];
+
+  const fit = await encodeAndParse({ ...buildRecord(), strokes });
+
+  expect(listPositions(fit).map(([offsetS]) => offsetS)).toEqual([0, 100, 210, 610, 790]);
+});
+
 test('adds a pause to the elapsed time of its lap', async () => {
   const fit = await encodeAndParse(buildPausedRecord());
 

@@ -32,6 +32,7 @@ test('writes each measurement under a header that names its unit', () => {
     is_rest: '0',
     rest_time_s: '0',
     rest_distance_m: '0',
+    paused_time_s: '0',
     is_after_gap: '0',
     force_curve_n: '0 320 610 700 540 260 0',
   });
@@ -47,12 +48,12 @@ test('leaves unreported measurements empty', () => {
   });
 });
 
-test('writes a header and one line of 16 cells for each stroke', () => {
+test('writes a header and one line of 17 cells for each stroke', () => {
   fc.assert(
     fc.property(recordArbitrary, ({ strokes }) => {
       const cellCounts = parseLines(encodeStrokeCsv(strokes)).map((cells) => cells.length);
 
-      expect(cellCounts).toEqual(Array(strokes.length + 1).fill(16));
+      expect(cellCounts).toEqual(Array(strokes.length + 1).fill(17));
     }),
   );
 });

@@ -28,6 +28,7 @@ const COLUMNS: Record<string, (stroke: Stroke) => string | number> = {
   is_rest: (stroke) => Number(stroke.isRest),
   rest_time_s: (stroke) => formatNumber(stroke.restElapsedS),
   rest_distance_m: (stroke) => formatNumber(stroke.restDistanceM),
+  paused_time_s: (stroke) => formatNumber(stroke.pausedS),
   is_after_gap: (stroke) => Number(stroke.isAfterGap),
   force_curve_n: (stroke) => stroke.forceCurve.join(' '),
 };

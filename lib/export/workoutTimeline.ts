@@ -1,6 +1,6 @@
 import { cumsum, pairs } from 'd3-array';
 
-import type { Stroke, WorkoutRecord } from '@/types/workout';
+import type { WorkoutRecord } from '@/types/workout';
 
 /** A stop of the monitor's clock. */
 export interface Pause {
@@ -19,35 +19,19 @@ export interface WorkoutTimeline {
   elapsedS: number;
 }
 
-function isAfterPause(previous: Stroke, stroke: Stroke): boolean {
-  return (
-    stroke.segmentIndex > previous.segmentIndex &&
-    stroke.intervalIndex === previous.intervalIndex &&
-    !stroke.isRest
-  );
-}
-
-/** The length of a pause is not stored, so the pauses share the unaccounted time equally. */
 export function buildWorkoutTimeline({ workout, splits, strokes }: WorkoutRecord): WorkoutTimeline {
-  const timedS = workout.durationS + workout.restDurationS;
-  const untimedS = Math.max(0, (workout.endedAt - workout.startedAt) / 1000 - timedS);
-  const pauseCount = pairs(strokes, isAfterPause).filter(Boolean).length;
-  const pauseDurationS = pauseCount > 0 ? untimedS / pauseCount : 0;
   const earlierRestsS = [0, ...cumsum(splits, (split) => split.restDurationS)];
-
-  const strokeOffsetsS: number[] = [];
-  const pauses: Pause[] = [];
-  strokes.forEach((stroke, index) => {
-    if (index > 0 && isAfterPause(strokes[index - 1], stroke)) {
-      pauses.push({
-        workS: strokes[index - 1].t,
-        offsetS: strokeOffsetsS[index - 1],
-        durationS: pauseDurationS,
-      });
-    }
-    const restS =
-      earlierRestsS[Math.min(stroke.intervalIndex, splits.length)] + stroke.restElapsedS;
-    strokeOffsetsS.push(stroke.t + restS + pauses.length * pauseDurationS);
-  });
-  return { strokeOffsetsS, pauses, elapsedS: timedS + pauseCount * pauseDurationS };
+  const strokeOffsetsS = strokes.map(
+    ({ t, intervalIndex, restElapsedS, pausedS }) =>
+      t + earlierRestsS[Math.min(intervalIndex, splits.length)] + restElapsedS + pausedS,
+  );
+  const pauses = pairs([{ t: 0, pausedS: 0 }, ...strokes])
+    .map(([previous, next], index) => ({
+      workS: previous.t,
+      offsetS: strokeOffsetsS[index - 1] ?? 0,
+      durationS: next.pausedS - previous.pausedS,
+    }))
+    .filter(({ durationS }) => durationS > 0);
+  const pausedS = strokes[strokes.length - 1]?.pausedS ?? 0;
+  return { strokeOffsetsS, pauses, elapsedS: workout.durationS + workout.restDurationS + pausedS };
 }

@@ -1,14 +1,12 @@
 import { bisector, max, mean } from 'd3-array';
 
+import { MAX_READING_AGE_MS } from '@/lib/recording/timeouts';
 import {
   getWorkoutRange,
   listStrokeTimestamps,
 } from '@/lib/sync/destinations/health/heartRateSamples';
 import type { HealthStore, HeartRateSample } from '@/types/health';
 import type { Split, Stroke, Workout, WorkoutRecord } from '@/types/workout';
-
-// As while recording, a reading further from a stroke than this is no reading.
-const MAX_SAMPLE_DISTANCE_MS = 15_000;
 
 const sampleBisector = bisector((sample: HeartRateSample) => sample.sampledAt);
 
@@ -22,7 +20,7 @@ export function isMissingHeartRate({ heartRateSource, avgHr }: Workout): boolean
 
 function findNearestBpm(samples: HeartRateSample[], timestamp: number): number | null {
   const { sampledAt, bpm } = samples[sampleBisector.center(samples, timestamp)];
-  return Math.abs(sampledAt - timestamp) <= MAX_SAMPLE_DISTANCE_MS ? Math.round(bpm) : null;
+  return Math.abs(sampledAt - timestamp) <= MAX_READING_AGE_MS ? Math.round(bpm) : null;
 }
 
 function getAverageHr(strokes: Stroke[]): number | null {

@@ -5,7 +5,7 @@ export interface HttpBody {
   content: string | Uint8Array<ArrayBuffer>;
 }
 
-export interface MultipartPart {
+interface MultipartPart {
   headers: Record<string, string>;
   content: string | Uint8Array;
 }

@@ -25,6 +25,8 @@ export const SYNC_MIGRATION = `
     uploadId TEXT,
     isBacklog INTEGER NOT NULL DEFAULT 0,
     needsUpdate INTEGER NOT NULL DEFAULT 0,
+    -- 1 when the rower asked for this one workout, which overrides its eligibility.
+    isRequested INTEGER NOT NULL DEFAULT 0,
     UNIQUE (workoutId, destination, accountId)
   );
 

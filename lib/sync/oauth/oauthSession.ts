@@ -11,7 +11,7 @@ import type { Account } from '@/types/sync';
 
 const EXPIRY_MARGIN_MS = 5 * 60_000;
 
-export interface OAuthSession {
+interface OAuthSession {
   /** Resolves to null if the rower cancels, which keeps any earlier sign-in. */
   signIn(identifyAccount: (grant: TokenGrant) => Promise<Account>): Promise<Account | null>;
   /** Deletes the credentials and resolves to them, for a service that can revoke them. */

@@ -80,6 +80,28 @@ describe('amendment', () => {
     expect(await getJob()).toMatchObject({ state: 'sent' });
   });
 
+  test('cancels the send of a workout that has become short', async () => {
+    const { saveWorkout, workoutWriter, isAwaitingAmendment, getJob } = await createQueueFixture();
+    isAwaitingAmendment.mockReturnValue(true);
+    await saveWorkout({ distanceM: 100.4 });
+
+    await amendDistance(workoutWriter, 99.8);
+
+    expect(await getJob()).toBeUndefined();
+  });
+
+  test('keeps the requested send of a short workout', async () => {
+    const { sync, saveWorkout, workoutWriter, isAwaitingAmendment, getJob } =
+      await createQueueFixture();
+    isAwaitingAmendment.mockReturnValue(true);
+    await saveWorkout({ distanceM: 90 });
+    await sync.sendWorkout(WORKOUT_ID, 'logbook');
+
+    await amendDistance(workoutWriter, 91);
+
+    expect(await getJob()).toMatchObject({ state: 'pending' });
+  });
+
   test('updates a backup that was already written', async () => {
     const { saveWorkout, workoutWriter, cloud } = await createQueueFixture(['cloud']);
     await saveWorkout({ distanceM: 99.5 });

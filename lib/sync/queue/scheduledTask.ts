@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 const ERROR_RETRY_DELAY_MS = 30_000;
 
-export interface ScheduledTask {
+interface ScheduledTask {
   /** Resolves after a run that began after this call. Never rejects. */
   run(): Promise<void>;
   /** Resolves after the latest run that has been requested. */

@@ -2,7 +2,7 @@ import { cumsum } from 'd3-array';
 
 import type { WorkoutRecord } from '@/types/workout';
 
-export interface StrokePayload {
+interface StrokePayload {
   /** Tenths of a second. */
   t: number;
   /** Decimetres. */
