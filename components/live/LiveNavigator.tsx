@@ -8,7 +8,13 @@ import type { Recorder, RecorderEvent } from '@/types/live';
 const LIVE_ROUTE_NAME = 'live';
 const SUMMARY_ROUTE_NAME = 'workout/[id]';
 
-// In this file, `routeNames` lists the stack's screens, the visible one last.
+/** The stack's screens, the visible one last. Empty during the first render's effects. */
+function listRouteNames(navigationRef: ReturnType<typeof useNavigationContainerRef>): string[] {
+  if (!navigationRef.isReady()) return [];
+  // expo-router nests the app's stack in a single root route.
+  const routes = navigationRef.getRootState().routes[0].state?.routes ?? [];
+  return routes.map(({ name }) => name);
+}
 
 function openLive(routeNames: string[]): void {
   if (!routeNames.includes(LIVE_ROUTE_NAME)) router.navigate('/live');
@@ -50,9 +56,7 @@ export function LiveNavigator(): null {
   useEffect(() => {
     if (latestEvent === null || latestEvent === handledEventRef.current) return;
     const { type, workoutId } = latestEvent;
-    // expo-router nests the app's stack in a single root route.
-    const routes = navigationRef.getRootState().routes[0].state?.routes ?? [];
-    const routeNames = routes.map(({ name }) => name);
+    const routeNames = listRouteNames(navigationRef);
     // A purchase may be in progress on a paywall above Live, so Live closes only once it is visible.
     if (type !== 'started' && routeNames.includes(LIVE_ROUTE_NAME) && !isLiveVisible) return;
 
