@@ -48,6 +48,7 @@ export enum IntervalType {
   Rest = 2,
   TimeWithUndefinedRest = 3,
   DistanceWithUndefinedRest = 4,
+  Calories = 6,
   None = 255,
 }
 

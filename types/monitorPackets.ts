@@ -30,6 +30,8 @@ export interface PaceStatusPacket {
   rate: number;
   hr: number | null;
   pace: number | null;
+  /** Of all the work so far, across intervals. Up to 1% faster than the summary's. */
+  avgPace: number | null;
   restDistanceM: number;
   restRemainingS: number;
   /** Null on firmware that omits the byte. */

@@ -33,7 +33,7 @@ export const WORKOUT_STATE_CODES = {
 const STROKE_STATE_CODES = { stopped: 1, drive: 2, recovery: 4, coasting: 4 };
 const NO_HEART_RATE = 255;
 
-export interface StatusSample {
+interface StatusSample {
   workoutType: number;
   workoutState: number;
   target: PieceTarget | null;

@@ -29,6 +29,7 @@ const PACKETS = [
       rate: 24,
       hr: 152,
       pace: 120,
+      avgPace: 120.5,
       restDistanceM: 42,
       restRemainingS: 30,
       machineType: null,

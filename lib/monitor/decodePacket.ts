@@ -51,6 +51,7 @@ const LAYOUTS: Record<string, PacketLayout | undefined> = {
       rate: read(5, 1),
       hr: decodeHeartRate(read(6, 1)),
       pace: decodePace(read(7, 2)),
+      avgPace: decodePace(read(9, 2)),
       restDistanceM: read(11, 2),
       restRemainingS: read(13, 3) / 100,
       machineType: length > 16 ? read(16, 1) : null,

@@ -2,14 +2,10 @@ import { DISTANT_MONITOR_ID } from '@/dev/monitor/advertisements';
 import {
   createConnectedFixture,
   createMonitorFixture,
+  flushPromises,
   MONITOR,
   runUntilSettled,
 } from '@/tests/fixtures/monitorConnection';
-
-/** Runs promise callbacks and no timer, as in a process whose timers are frozen. */
-async function flushPromises() {
-  for (let turnIndex = 0; turnIndex < 100; turnIndex += 1) await Promise.resolve();
-}
 
 describe('launch', () => {
   test('calls no Bluetooth method without a remembered monitor', async () => {
@@ -135,112 +131,6 @@ test.each([false, true])(
     );
   },
 );
-
-describe('reconnection', () => {
-  test('needs no timer after a drop', async () => {
-    const { bluetooth, listEvents } = await createConnectedFixture();
-
-    bluetooth.dropLinks();
-    await flushPromises();
-
-    expect(listEvents('connected', 'disconnected').map(({ kind }) => kind)).toEqual([
-      'connected',
-      'disconnected',
-      'connected',
-    ]);
-  });
-
-  test('needs no timer after attempts that each expire in 30 s', async () => {
-    const { bluetooth, getState } = await createConnectedFixture();
-    const connect = jest.spyOn(bluetooth, 'connect');
-    for (let attemptIndex = 0; attemptIndex < 6; attemptIndex += 1)
-      connect.mockImplementationOnce(async () => {
-        jest.setSystemTime(Date.now() + 30_000);
-        throw new Error('GATT status 133');
-      });
-
-    bluetooth.dropLinks();
-    await flushPromises();
-
-    expect(getState().status).toBe('connected');
-  });
-
-  test('spaces attempts that fail at once', async () => {
-    const { bluetooth } = await createConnectedFixture();
-    const connect = jest.spyOn(bluetooth, 'connect');
-    bluetooth.store.setState({ failsToConnect: true });
-
-    bluetooth.dropLinks();
-    await jest.advanceTimersByTimeAsync(10_000);
-
-    expect(connect).toHaveBeenCalledTimes(9);
-  });
-
-  describe('after 10 minutes of failures in the background', () => {
-    let fixture;
-
-    beforeEach(async () => {
-      fixture = await createConnectedFixture();
-      fixture.lifecycle.setForeground(false);
-      fixture.bluetooth.store.setState({ failsToConnect: true });
-      fixture.bluetooth.dropLinks();
-      await jest.advanceTimersByTimeAsync(610_000);
-      fixture.bluetooth.store.setState({ failsToConnect: false });
-    });
-
-    test('stops', async () => {
-      await jest.advanceTimersByTimeAsync(10_000);
-
-      expect(fixture.getState().status).toBe('reconnecting');
-    });
-
-    test('resumes in the foreground', async () => {
-      fixture.lifecycle.setForeground(true);
-      await flushPromises();
-
-      expect(fixture.getState().status).toBe('connected');
-    });
-  });
-
-  test('follows Bluetooth being turned off and on', async () => {
-    const { bluetooth, listEvents } = await createConnectedFixture();
-    bluetooth.store.setState({ bluetoothState: 'poweredOff' });
-    await jest.advanceTimersByTimeAsync(30_000);
-
-    bluetooth.store.setState({ bluetoothState: 'poweredOn' });
-    await flushPromises();
-
-    expect(listEvents('connected')).toHaveLength(2);
-  });
-
-  test('treats 10 s without a packet as a disconnect', async () => {
-    const { bluetooth, listEvents } = await createConnectedFixture();
-
-    bluetooth.store.setState({ isLinkSilent: true });
-    await jest.advanceTimersByTimeAsync(10_000);
-
-    expect(listEvents('disconnected')).toHaveLength(1);
-  });
-
-  test('does not follow forgetMonitor', async () => {
-    const { connection, lifecycle, getState } = await createConnectedFixture();
-
-    connection.forgetMonitor();
-    lifecycle.setForeground(true);
-    await jest.advanceTimersByTimeAsync(10_000);
-
-    expect(getState()).toMatchObject({ status: 'disconnected', monitor: null });
-  });
-
-  test('continues the monitor log', async () => {
-    const { bluetooth, connection } = await createConnectedFixture();
-
-    bluetooth.dropLinks();
-    await jest.advanceTimersByTimeAsync(1000);
-
-    expect(connection.getLogText()).toMatch(/"connect".+"0031".+"disconnect".+"connect".+"0031"/s);
-  });
-});
 
 test('stays connected through truncated packets and emits none of them', async () => {
   const { bluetooth, connection, listEvents } = createMonitorFixture();

@@ -3,7 +3,7 @@ const PACKET_TIMEOUT_MS = 10_000;
 const MAX_TIMER_LATENESS_MS = 1000;
 const RESUME_DELAY_MS = 2000;
 
-export interface PacketTimeout {
+interface PacketTimeout {
   recordPacket(): void;
   cancel(): void;
 }

@@ -50,7 +50,8 @@ export class Recording {
   sample: StatusSample;
   readings: StrokeReadings = { pace: 0, rate: 0, hr: null, pausedS: 0 };
   isRowing: boolean;
-  private paceStatus: PaceStatusPacket | null = null;
+  /** The latest one received, which may be older than `sample`. */
+  paceStatus: PaceStatusPacket | null = null;
   private readonly strokeBuffer = new StrokeBuffer();
 
   constructor(readonly options: RecordingOptions) {

@@ -1,9 +1,9 @@
 import { runWithFakeTimers } from '@/dev/fakeTimers';
 import { sampleItem } from '@/dev/random';
+import { assertDeliveredOnce } from '@/tests/faults/deliveryInvariants';
 import { FAULTS } from '@/tests/faults/faults';
 import { FaultScenario } from '@/tests/faults/faultScenario';
 import {
-  assertDeliveredOnce,
   assertDistanceCountedOnce,
   assertJobsHaveSavedWorkouts,
   assertRecordConsistent,

@@ -22,7 +22,7 @@ interface Command {
 }
 
 /** The contents of one frame, with the command IDs that the monitor echoes if it accepts them all. */
-export interface ConfigurationRequest {
+interface ConfigurationRequest {
   contents: number[];
   commandIds: number[];
 }

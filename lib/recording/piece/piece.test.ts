@@ -108,14 +108,40 @@ test('completes an interval from the summary when a gap hid two results', async 
   expect(splits.map((split) => split.durationS)).toEqual([24, 30, 36]);
 });
 
-test('keeps only what it saw of an interval whose result never arrives', async () => {
+test('completes a distance interval whose result never arrives at the average pace', async () => {
   const fixture = await rowSentPlan(12, { summaryDelayS: null });
 
   await fixture.disconnectFor(58);
   await advanceSeconds(35);
 
   const [{ splits }] = await fixture.listRecords();
-  expect(splits[0]).toMatchObject({ distanceM: 50, durationS: 12 });
+  expect(splits[0]).toMatchObject({ distanceM: 100, durationS: 24.1 });
+});
+
+test('keeps only what it saw of a time interval whose result never arrives', async () => {
+  const fixture = await rowSentPlan(40, { summaryDelayS: null });
+
+  await fixture.disconnectFor(60.5);
+
+  const [first, second] = await fixture.listRecords();
+  expect([...first.splits, ...second.splits].map((split) => split.durationS)).toEqual([24, 6, 36]);
+});
+
+test('loses no metre of distance intervals when the link returns after their summary', async () => {
+  const fixture = await createSimulatedRecorder();
+  await fixture.sendPlan({
+    type: 'intervals',
+    intervals: Array(4).fill(createInterval('distance', 100, 0)),
+  });
+  fixture.simulator.startRowing();
+  await advanceSeconds(12);
+
+  await fixture.disconnectFor(100);
+
+  expect(await fixture.listWorkouts()).toMatchObject([
+    { distanceM: 50, durationS: 12 },
+    { distanceM: 350, durationS: 84, isContinued: true },
+  ]);
 });
 
 test.each([

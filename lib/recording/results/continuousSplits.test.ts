@@ -65,6 +65,26 @@ test('starts a split at its boundary when its late packet has the final counters
   expect(await terminateAndListSplits(fixture)).toEqual(['120 m in 30 s', '4 m in 1 s']);
 });
 
+test('keeps the unequal durations of calorie splits', async () => {
+  const fixture = await createScriptedRecorder({ workoutType: MonitorWorkoutType.Calories });
+
+  for (const [index, splitDurationS] of [30, 32, 31].entries()) {
+    await fixture.rowFor(splitDurationS);
+    await fixture.sendPacket('split', {
+      intervalType: IntervalType.Calories,
+      splitNumber: index + 1,
+      splitDurationS,
+      splitDistanceM: splitDurationS * 4,
+    });
+  }
+
+  expect(await terminateAndListSplits(fixture)).toEqual([
+    '120 m in 30 s',
+    '128 m in 32 s',
+    '124 m in 31 s',
+  ]);
+});
+
 test('stores a repeated split packet once', async () => {
   const fixture = await createScriptedRecorder(DISTANCE_PIECE);
   await fixture.rowFor(30);

@@ -31,10 +31,13 @@ function locateSplit(
   const counter = axis === 't' ? packet.elapsedS : packet.distanceM;
   // The last split can have any length, and its counters are exact.
   const isLast = isFinal && counter >= end[axis] - MAX_ROUNDING_ERROR[axis];
+  // Calorie and watt-minute splits differ in duration, so their ends lie on no grid.
+  const isOnGrid = axis === 'distanceM' || packet.intervalType === IntervalType.Time;
+  const boundary = isOnGrid ? packet.splitNumber * size : cursor[axis] + size;
   const isFullLength =
     (packet.splitNumber - 1) * size === cursor[axis] ||
-    (!isLast && Math.abs(counter - packet.splitNumber * size) <= MAX_PACKET_LAG[axis]);
-  const to = isFullLength ? packet.splitNumber * size : counter;
+    (!isLast && Math.abs(counter - boundary) <= MAX_PACKET_LAG[axis]);
+  const to = isFullLength ? boundary : counter;
   const from = to - size;
   const length = packet.splitNumber > 1 ? Math.round(from / (packet.splitNumber - 1)) : size;
   return { grid: { axis, length }, from, to };

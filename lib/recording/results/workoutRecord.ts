@@ -9,6 +9,7 @@ import {
 } from '@/lib/recording/piece/remainder';
 import type { Recording } from '@/lib/recording/recording';
 import { type EndCause, getEndReason } from '@/lib/recording/results/endReason';
+import { addMissedDistance } from '@/lib/recording/results/missedDistance';
 import { buildSplits } from '@/lib/recording/results/recordedSplits';
 import { applySummary, type Summary } from '@/lib/recording/results/summary';
 import { getPlannedIntervals, getTargetPace, type WorkoutGoal } from '@/lib/recording/workoutGoal';
@@ -40,7 +41,13 @@ function listIntervals(remainder: Remainder, goal: WorkoutGoal): PlannedInterval
   return [...started, ...planned.slice(nextIndex)];
 }
 
-function getUnsummarizedResult({ remainder }: Recording): Result {
+function getUnsummarizedResult(recording: Recording): Result {
+  const { hasEnded, paceStatus, piece, savedPiece } = recording;
+  // Only at the end of the piece, or a continued workout would add the same metres again.
+  const remainder =
+    hasEnded && paceStatus?.avgPace
+      ? getRemainder(addMissedDistance(piece, paceStatus.avgPace), savedPiece)
+      : recording.remainder;
   return { remainder, totals: getTotals(remainder), summary: null };
 }
 
