@@ -27,7 +27,7 @@ export function TransferIntro({
   runner,
 }: TransferIntroProps): ReactElement {
   const { icon, action, introTitle, introMessage } = transfer;
-  const { name } = useRuntime().sync.destinations[transfer.destinationId];
+  const { name, shortName } = useRuntime().sync.destinations[transfer.destinationId];
   const isOnline = useIsOnline();
   const isConnected = status.state !== 'disconnected';
 
@@ -55,7 +55,7 @@ export function TransferIntro({
         <Button label={`${action} my rows`} disabled={!isOnline} onPress={() => runner.start()} />
       ) : (
         <Button
-          label={`Connect ${name}`}
+          label={`Connect ${shortName}`}
           disabled={!isOnline}
           isBusy={flow.isConnecting}
           onPress={connectAccount}
@@ -64,7 +64,7 @@ export function TransferIntro({
       <Text variant="caption" className="text-center">
         {isConnected
           ? joinDetails([`From your ${name}`, status.accountLabel])
-          : 'Your new rows will be sent there too. You can turn that off in Apps & Devices.'}
+          : `New rows will go to your ${name} too. You can turn that off in Apps & Devices.`}
       </Text>
       <OtherTransferLink transfer={transfer} />
     </EmptyState>

@@ -65,7 +65,7 @@ function describeStatus(
         icon,
         color: 'accent',
         title: `${action} in progress`,
-        message: 'You can go back, but keep Pacelane open.',
+        message: 'Keep Pacelane open, on any screen.',
       };
   }
 }

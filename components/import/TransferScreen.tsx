@@ -17,6 +17,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useConnectionStatus } from '@/lib/hooks/useConnectionStatus';
+import { useIsOnline } from '@/stores/syncStore';
 
 interface TransferScreenProps {
   transfer: Transfer;
@@ -34,6 +35,7 @@ function TransferContent({
 }: TransferScreenProps): ReactElement {
   const { data: status, isError, refetch } = useConnectionStatus(transfer.destinationId);
   const flow = useConnectionFlow(transfer.destinationId);
+  const isOnline = useIsOnline();
 
   if (status === undefined) {
     return isError ? (
@@ -53,7 +55,7 @@ function TransferContent({
   if (progress.status === 'completed' && progress.processedCount === 0) {
     return (
       <EmptyState icon={transfer.icon} title="No rows found" message={transfer.emptyMessage}>
-        <Button label="Look again" onPress={() => runner.start()} />
+        <Button label="Look again" disabled={!isOnline} onPress={() => runner.start()} />
         <OtherTransferLink transfer={transfer} />
       </EmptyState>
     );

@@ -137,6 +137,26 @@ export const scenarios: Scenario[] = [
   },
   {
     screen,
+    state: 'weight',
+    viewports: ['phone', 'smallPhone', 'largeText'],
+    settings: { weightKg: 82, units: 'imperial' },
+    async prepare(app) {
+      await openScreen(app);
+      await app.pressControl(/^Body weight/);
+    },
+  },
+  {
+    screen,
+    state: 'weight-discard',
+    async prepare(app) {
+      await openScreen(app);
+      await app.pressControl(/^Body weight/);
+      await app.fillField('Your weight', '82,5');
+      await app.pressControl('Close');
+    },
+  },
+  {
+    screen,
     state: 'weight-error',
     async prepare(app) {
       await openScreen(app);

@@ -3,6 +3,8 @@ import {
   type SampleFile,
   UNREADABLE_BACKUPS,
 } from '@/dev/cloud/sampleBackups';
+import { createSampleHistory } from '@/dev/samples/sampleHistory';
+import { encodeBackup, getBackupFileName } from '@/lib/export/backupFile';
 import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { Scenario } from '@/scripts/screenshots/scenario';
 import { connectDestinations } from '@/scripts/screenshots/steps/connections';
@@ -23,6 +25,21 @@ async function restoreFiles(app: AppDriver, files: SampleFile[]): Promise<void> 
   await openConnected(app, files);
   await app.pressControl('Restore my rows');
   await app.waitForText(files.length > 0 ? 'Restore finished' : 'No rows found');
+}
+
+/** Backups as iCloud holds them, of workouts whose heart rate is not in Apple Health. */
+function createBackupsWithoutHeartRate(): SampleFile[] {
+  return createSampleHistory(7).map(({ workout, splits, strokes }) => ({
+    name: getBackupFileName(workout.id),
+    content: encodeBackup({
+      record: {
+        workout: { ...workout, heartRateSource: 'strap', avgHr: null, maxHr: null },
+        splits,
+        strokes: strokes.map((stroke) => ({ ...stroke, hr: null })),
+      },
+      remoteCopies: [],
+    }),
+  }));
 }
 
 export const scenarios: Scenario[] = [
@@ -51,6 +68,11 @@ export const scenarios: Scenario[] = [
       await app.pressControl('Restore my rows');
       await app.waitForText('Restore interrupted');
     },
+  },
+  {
+    screen,
+    state: 'no-heart-rate',
+    prepare: (app) => restoreFiles(app, createBackupsWithoutHeartRate()),
   },
   {
     screen,

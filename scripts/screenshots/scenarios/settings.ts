@@ -35,4 +35,10 @@ export const scenarios: Scenario[] = [
     viewports: ALL_VIEWPORTS,
     prepare: (app) => app.openRoute(`/${screen}`),
   })),
+  {
+    screen: 'privacy',
+    state: 'full-text',
+    viewports: ['fullLength'],
+    prepare: (app) => app.openRoute('/privacy'),
+  },
 ];
