@@ -1,5 +1,6 @@
 import { bisector, mean } from 'd3-array';
 
+import { SMOOTHED_STROKE_COUNT } from '@/lib/analysis/pace';
 import {
   interpolatePosition,
   type Position,
@@ -8,8 +9,6 @@ import {
 } from '@/lib/analysis/timeline';
 import type { Opponent } from '@/types/plan';
 import type { Stroke } from '@/types/workout';
-
-const SMOOTHED_STROKE_COUNT = 3;
 
 function countStrokesUpTo(strokes: readonly Stroke[], axis: PositionAxis, value: number): number {
   return bisector((stroke: Stroke) => stroke[axis]).right(strokes, value);

@@ -1,6 +1,11 @@
 import { mean } from 'd3-array';
 
-import { convertPaceToWatts, getAveragePace, getAverageWatts } from '@/lib/analysis/pace';
+import {
+  convertPaceToWatts,
+  getAveragePace,
+  getAverageWatts,
+  SMOOTHED_STROKE_COUNT,
+} from '@/lib/analysis/pace';
 import { getTotals } from '@/lib/recording/piece/remainder';
 import type { Recording } from '@/lib/recording/recording';
 import { buildIntervalSplit } from '@/lib/recording/results/recordedSplits';
@@ -8,8 +13,6 @@ import { getPlannedIntervals, getTargetPace, type WorkoutGoal } from '@/lib/reco
 import type { LiveInterval, LivePhase, LiveWorkout } from '@/types/live';
 import { StrokeState } from '@/types/monitorEnums';
 import type { WorkoutPlan } from '@/types/plan';
-
-const SMOOTHED_STROKE_COUNT = 3;
 
 /** The fields of a `LiveWorkout` that do not depend on the link, the storage or a heart rate. */
 export type WorkoutProgress = Omit<
