@@ -53,6 +53,8 @@ export function ChartTargets({
             color="pace-behind"
             strokeWidth={strokeWidth}
             clipPath={`url(#${clipId})`}
+            // With the default rule, Android keeps the first clip region when the chart changes.
+            clipRule="nonzero"
           />
         </>
       )}

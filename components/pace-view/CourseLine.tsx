@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { type ScenePartProps, ScenePath } from '@/components/pace-view/ScenePath';
-import { createCrossLinePath, createFinishLinePath } from '@/lib/pace-view/courseShapes';
 import type { CourseMarker } from '@/lib/pace-view/courseMarkers';
+import { createCrossLinePath, createFinishLinePath } from '@/lib/pace-view/courseShapes';
 import { getCourseDepthM } from '@/lib/pace-view/sceneFrame';
 import { SCENE_COLORS } from '@/lib/theme/sceneColors';
 
