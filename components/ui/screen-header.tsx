@@ -19,30 +19,30 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, hasBackButton, children }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // Equal bases centre the title. Yoga would add unequal minimum widths to the sides' shares.
+  const sideClasses = children ? 'grow basis-[88px]' : 'grow basis-11';
   return (
     <View
       className="border-b border-border bg-card"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <View className="h-[50px] flex-row items-center px-1.5">
-        <View className="min-w-11 flex-1">
+        <View className={mergeClasses(sideClasses, 'min-w-11 shrink')}>
           {hasBackButton && <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />}
         </View>
         {title === undefined ? (
           <Wordmark />
         ) : (
-          <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className={children ? 'max-w-[56%]' : 'shrink'}
+          >
             {title}
           </Text>
         )}
-        <View
-          className={mergeClasses(
-            'flex-1 flex-row justify-end',
-            children ? 'min-w-[88px]' : 'min-w-11',
-          )}
-        >
-          {children}
-        </View>
+        <View className={mergeClasses(sideClasses, 'flex-row justify-end')}>{children}</View>
       </View>
     </View>
   );
