@@ -6,7 +6,7 @@ import { describeFailure } from '@/components/connect/connectionProblems';
 import { MonitorSearch } from '@/components/connect/MonitorSearch';
 import { PairingSteps } from '@/components/connect/PairingSteps';
 import { RememberedMonitor } from '@/components/connect/RememberedMonitor';
-import { EndWorkoutDialog, isWorkoutInProgress } from '@/components/live/EndWorkoutDialog';
+import { EndWorkoutDialog } from '@/components/live/EndWorkoutDialog';
 import { navigateBack } from '@/components/shell/navigateBack';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -16,6 +16,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
+import { isWorkoutInProgress } from '@/stores/liveWorkoutStore';
 import { useMonitorStore } from '@/stores/monitorStore';
 import type { MonitorIdentity } from '@/types/monitor';
 
@@ -65,7 +66,7 @@ export function ConnectScreen(): ReactElement {
   function requestChange(change: MonitorChange): void {
     const isReconnection = change !== 'forget' && change.id === settings.getState().lastMonitorId;
     if (isReconnection) void monitor.connect(change);
-    else if (isWorkoutInProgress(recorder)) setUnconfirmedChange(change);
+    else if (isWorkoutInProgress(recorder.store.getState())) setUnconfirmedChange(change);
     else applyChange(change);
   }
 

@@ -14,7 +14,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
-import { useLiveWorkoutStore } from '@/stores/liveWorkoutStore';
+import { isWorkoutInProgress, useLiveWorkoutStore } from '@/stores/liveWorkoutStore';
 import { useMonitorStore } from '@/stores/monitorStore';
 import { useWatchStore } from '@/stores/watchStore';
 import type { MonitorState } from '@/types/monitor';
@@ -29,7 +29,7 @@ function getProblem({ status, failure, bluetoothState }: MonitorState): Connecti
 
 const STATUS_TEXTS: Record<MonitorState['status'], string> = {
   disconnected: 'Pair your Concept2 PM5',
-  reconnecting: 'Wake it and it reconnects',
+  reconnecting: 'Wake it to reconnect',
   connecting: 'Connecting…',
   connected: 'Row in progress',
 };
@@ -45,7 +45,7 @@ function IdleReadings(): ReactElement {
 
 export function MonitorCard(): ReactElement {
   const { isNarrow } = useWindowLayout();
-  const hasLiveWorkout = useLiveWorkoutStore((state) => state.liveWorkout !== null);
+  const isRecording = useLiveWorkoutStore(isWorkoutInProgress);
   const isConnected = useMonitorStore((state) => state.status === 'connected');
   const title = useMonitorStore((state) => state.monitor?.name ?? 'No rower connected');
   const subtitle = useMonitorStore(
@@ -71,7 +71,7 @@ export function MonitorCard(): ReactElement {
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
         <View className="max-w-full">
           <Text variant="label">{title}</Text>
-          {isConnected && !hasLiveWorkout ? (
+          {isConnected && !isRecording ? (
             <IdleReadings />
           ) : (
             <Text variant="caption">{subtitle}</Text>

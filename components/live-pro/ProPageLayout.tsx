@@ -6,6 +6,8 @@ import { LiveStatRow } from '@/components/live/LiveStatRow';
 import type { LiveStat } from '@/components/live/liveStats';
 import { SplitStatRow } from '@/components/live/SplitStatRow';
 import { useLiveLayout } from '@/components/live/useLiveLayout';
+import { useLiveWorkout } from '@/components/live/useLiveWorkout';
+import { getRestStats } from '@/components/live-pro/restStats';
 
 interface ProPageLayoutProps {
   mainStat: LiveStat;
@@ -20,13 +22,20 @@ export function ProPageLayout({
   children,
 }: ProPageLayoutProps): ReactElement {
   const { isLandscape } = useLiveLayout();
-  const mainRow = <LiveStatRow size="hero" hasDivider={false} stats={[mainStat]} />;
+  const restStats = getRestStats(useLiveWorkout());
+  const mainRow = (
+    <LiveStatRow size="hero" hasDivider={false} stats={restStats?.mainStats ?? [mainStat]} />
+  );
   return (
     <LivePageLayout
       panel={
         <>
           {isLandscape && mainRow}
-          <LiveStatRow size="small" hasDivider={false} stats={detailStats} />
+          <LiveStatRow
+            size="small"
+            hasDivider={false}
+            stats={restStats?.detailStats ?? detailStats}
+          />
           <SplitStatRow />
         </>
       }

@@ -9,15 +9,18 @@ import type { Stroke } from '@/types/workout';
 import { formatCount, formatInteger } from '@/utils/format';
 
 const LABEL_INTERVAL = 10;
+/** A label this close to either end of the chart would be shifted away from its bar. */
+const UNLABELED_BAR_COUNT = 2;
 
-function createBar(stroke: Stroke | undefined): ChartBar {
+function createBar(stroke: Stroke | undefined, barIndex: number): ChartBar {
   if (stroke === undefined) return { value: null, color: 'muted-foreground' };
   const strokeNumber = stroke.index + 1;
+  const edgeDistance = Math.min(barIndex, RECENT_STROKE_COUNT - 1 - barIndex);
+  const hasLabel = strokeNumber % LABEL_INTERVAL === 0 && edgeDistance >= UNLABELED_BAR_COUNT;
   return {
     value: stroke.watts,
     color: stroke.isRest ? 'muted-foreground' : 'accent',
-    axisLabel:
-      strokeNumber % LABEL_INTERVAL === 0 ? `Stroke ${formatInteger(strokeNumber)}` : undefined,
+    axisLabel: hasLabel ? `Stroke ${formatInteger(strokeNumber)}` : undefined,
   };
 }
 
@@ -39,7 +42,9 @@ export const StrokeWattsChart = memo(function StrokeWattsChart({
   return (
     <BarChart
       summary={`Power of your last ${formatCount(strokes.length, 'stroke')}, from ${Math.min(...watts)} to ${Math.max(...watts)} watts`}
-      bars={Array.from({ length: RECENT_STROKE_COUNT }, (_, index) => createBar(strokes.at(index)))}
+      bars={Array.from({ length: RECENT_STROKE_COUNT }, (_, index) =>
+        createBar(strokes.at(index), index),
+      )}
       yAxis={WATTS_AXIS}
       selectedIndex={strokes.length - 1}
     />

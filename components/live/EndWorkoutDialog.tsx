@@ -2,19 +2,12 @@ import { type ReactElement, useEffect } from 'react';
 
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { useLiveWorkoutStore } from '@/stores/liveWorkoutStore';
-import type { Recorder } from '@/types/live';
 
 interface EndWorkoutDialogProps {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
-}
-
-/** A workout that waits for its first stroke can be ended without confirmation. */
-export function isWorkoutInProgress({ store }: Recorder): boolean {
-  const { liveWorkout } = store.getState();
-  return liveWorkout !== null && liveWorkout.phase !== 'waiting';
 }
 
 /** Confirms an action that ends the live workout as a side effect. Cancels if it ends first. */

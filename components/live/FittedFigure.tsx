@@ -11,8 +11,6 @@ import { useTheme } from '@/lib/theme/useTheme';
 const SUFFIX_SIZE_RATIO = 0.36;
 // Text measurement rounds up, and a figure that is one pixel too wide would be ellipsised.
 const WIDTH_FRACTION = 0.98;
-// The smaller suffix inherits the full line height, which would add space below the figure.
-const MAX_LINE_HEIGHT_EM = 1.22;
 const CAPTION_HEIGHTS = { phone: 80, tablet: 112 };
 
 interface FittedFigureProps {
@@ -49,11 +47,7 @@ export function FittedFigure({
 
   return (
     <View className="flex-1 items-center justify-center" onLayout={onLayout}>
-      <Figure
-        size={size}
-        aria-label={label}
-        style={{ color: colors[color], maxHeight: size * MAX_LINE_HEIGHT_EM }}
-      >
+      <Figure size={size} aria-label={label} style={{ color: colors[color] }}>
         {text}
         <NativeText allowFontScaling={false} style={{ fontSize: size * SUFFIX_SIZE_RATIO }}>
           {suffix}

@@ -15,7 +15,7 @@ export function LiveNotice(): ReactElement {
         icon={TriangleAlert}
         tone="destructive"
         title="Can’t save to this device"
-        message="Free some storage and don’t close Pacelane. It keeps trying."
+        message="Free up some storage and leave Pacelane open. It keeps trying."
       />
     );
   }

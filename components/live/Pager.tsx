@@ -26,18 +26,22 @@ export function Pager({
 }: PagerProps): ReactElement {
   const { width } = useWindowDimensions();
   const position = useSharedValue(selectedIndex);
-  const [visibleIndexes, setVisibleIndexes] = useState([selectedIndex]);
+  const [settledIndex, setSettledIndex] = useState(selectedIndex);
+  const [partlyVisibleIndexes, setPartlyVisibleIndexes] = useState<number[]>([]);
 
   useEffect(() => {
     // A distant page replaces the current one without sliding through those in between.
-    const isAdjacent = Math.abs(position.get() - selectedIndex) < 2;
-    position.set(isAdjacent ? withTiming(selectedIndex, SNAP_ANIMATION) : selectedIndex);
+    if (Math.abs(position.get() - selectedIndex) >= 2) position.set(selectedIndex);
+    position.set(
+      withTiming(selectedIndex, SNAP_ANIMATION, () => scheduleOnRN(setSettledIndex, selectedIndex)),
+    );
   }, [position, selectedIndex]);
 
   useAnimatedReaction(
-    () => [Math.floor(position.get()), Math.ceil(position.get())],
-    (indexes, previousIndexes) => {
-      if (indexes.join() !== previousIndexes?.join()) scheduleOnRN(setVisibleIndexes, indexes);
+    () => (Number.isInteger(position.get()) ? null : Math.floor(position.get())),
+    (leftIndex, previousLeftIndex) => {
+      if (leftIndex === previousLeftIndex) return;
+      scheduleOnRN(setPartlyVisibleIndexes, leftIndex === null ? [] : [leftIndex, leftIndex + 1]);
     },
   );
 
@@ -58,8 +62,8 @@ export function Pager({
       scheduleOnRN(onSelect, index);
     });
 
-  const mountedIndexes = Array.from({ length: pageCount }, (_, index) => index).filter(
-    (index) => index === selectedIndex || visibleIndexes.includes(index),
+  const mountedIndexes = Array.from({ length: pageCount }, (_, index) => index).filter((index) =>
+    [selectedIndex, settledIndex, ...partlyVisibleIndexes].includes(index),
   );
   return (
     <GestureDetector gesture={swipe}>

@@ -64,7 +64,7 @@ export const LIVE_PAGES: readonly LivePage[] = [
     Page: EnergyPage,
     lockedText: {
       title: 'See your calories live',
-      message: 'Calories so far, an hour and by the finish.',
+      message: 'Calories so far, per hour and by the finish.',
     },
   },
 ];

@@ -12,10 +12,10 @@ const PRESETS: Record<PieceTarget['type'], { label: string; value: number }[]> =
   distance: [
     { label: '500', value: 500 },
     ...[1, 2, 5, 6, 10].map((count) => ({ label: `${count}k`, value: count * 1000 })),
-    { label: 'Half marathon', value: 21_097 },
+    { label: 'Half', value: 21_097 },
     { label: 'Marathon', value: 42_195 },
   ],
-  time: [4, 20, 30, 60, 90].map((count) => ({ label: `${count} min`, value: count * 60 })),
+  time: [4, 20, 30, 60].map((count) => ({ label: `${count} min`, value: count * 60 })),
 };
 
 const DURATION_LIMIT_NOTE = `Sent as ${formatDuration(MAX_MONITOR_DURATION_S)}, the monitor’s maximum.`;
@@ -55,7 +55,7 @@ export function PieceSection({ type, text, onChangeText }: PieceSectionProps): R
             label={preset.label}
             isSelected={preset.value === value}
             onPress={() => onChangeText(field.format(preset.value))}
-            className="grow"
+            className="min-w-12 grow"
           />
         ))}
       </ScrollView>

@@ -9,16 +9,21 @@ import type { Workout } from '@/types/workout';
 
 interface RaceButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'className'> {
   workout: Workout;
+  label?: string;
 }
 
 /** Renders nothing for a workout that the pace boat cannot replay. */
-export function RaceButton({ workout, ...props }: RaceButtonProps): ReactElement | null {
+export function RaceButton({
+  workout,
+  label = 'Race this row',
+  ...props
+}: RaceButtonProps): ReactElement | null {
   const { data: hasStrokes } = useHasStrokes(workout.id);
   const plan = createRacePlan(workout);
   if (plan === null || !hasStrokes) return null;
   return (
     <StartWorkoutButton
-      label="Race this row"
+      label={label}
       variant="outline"
       icon={Flag}
       plan={plan}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
-import { EndWorkoutDialog, isWorkoutInProgress } from '@/components/live/EndWorkoutDialog';
+import { EndWorkoutDialog } from '@/components/live/EndWorkoutDialog';
 import {
   SendFailureDialog,
   type SendFailureReason,
@@ -13,6 +13,7 @@ import {
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import { useSendWorkout } from '@/lib/hooks/useSendWorkout';
 import { MonitorCommandError } from '@/lib/monitor/commandError';
+import { isWorkoutInProgress } from '@/stores/liveWorkoutStore';
 
 interface SendFailure {
   request: SendRequest;
@@ -53,7 +54,7 @@ export function WorkoutSenderProvider({ children }: { children: ReactNode }): Re
     const isConnected = monitor.store.getState().status === 'connected';
     setFailure(isConnected ? null : { request, reason: 'notConnected' });
     if (!isConnected) return;
-    if (isWorkoutInProgress(recorder)) setUnconfirmedRequest(request);
+    if (isWorkoutInProgress(recorder.store.getState())) setUnconfirmedRequest(request);
     else void sendRequest(request);
   }
 

@@ -11,11 +11,11 @@ import {
   swipePage,
 } from '@/tests/fixtures/live';
 import {
+  advanceUntil,
   getLiveWorkout,
   launchConnectedApp,
   PLAN_2K,
   rowForSeconds,
-  rowStrokes,
   sendWorkout,
   setSimulator,
 } from '@/tests/fixtures/rowing';
@@ -91,7 +91,7 @@ describe('Split view', () => {
     const app = await rowWorkout({ fixedPace: 125 });
 
     setSimulator(app, { fixedPace: 119 });
-    await rowStrokes(app, 1);
+    await advanceUntil(() => getLiveWorkout(app).lastStroke.pace === 119);
 
     expect(getSplitFigure()).toHaveTextContent('1:59.0');
     expect(screen.getByLabelText('3.0 s slower, last 3 strokes')).toBeOnTheScreen();

@@ -3,22 +3,27 @@ import { screen } from 'expo-router/testing-library';
 import { pressControl, reportLayout, waitForIdle } from '@/tests/fixtures/app';
 import { setSubscription } from '@/tests/fixtures/billing';
 import {
+  advanceUntil,
+  getLiveWorkout,
   launchConnectedApp,
+  PLAN_2K,
   rowForSeconds,
-  rowStrokes,
   setSimulator,
   startWorkout,
 } from '@/tests/fixtures/rowing';
 
 const PRO_PAGE_IDS = ['watts', 'heartRate', 'paceChart', 'force', 'energy'];
 
-async function rowOnPage(lastLivePageId, { isPro = true, simulator = {}, settings = {} } = {}) {
+async function rowOnPage(
+  lastLivePageId,
+  { isPro = true, plan = PLAN_2K, simulator = {}, settings = {} } = {},
+) {
   const app = await launchConnectedApp({
     simulator: { fixedPace: 120, ...simulator },
     settings: { lastLivePageId, ...settings },
   });
   if (isPro) await setSubscription(app, 'active');
-  await startWorkout(app);
+  await startWorkout(app, plan);
   await rowForSeconds(20);
   await waitForIdle();
   return app;
@@ -52,7 +57,7 @@ describe('a non-subscriber', () => {
     const app = await rowOnPage('force', { isPro: false, simulator: { fixedPace: 125 } });
 
     setSimulator(app, { fixedPace: 119 });
-    await rowStrokes(app, 2);
+    await advanceUntil(() => getLiveWorkout(app).lastStroke.pace === 119);
 
     expect(screen.getByLabelText('1:59 catching up')).toBeOnTheScreen();
   });
@@ -84,6 +89,17 @@ describe('a subscriber', () => {
     await startWorkout(app);
 
     expect(screen.getByText('See your watts live')).toBeOnTheScreen();
+  });
+
+  test('sees the countdown, the last result and the next interval in a rest', async () => {
+    const interval = { type: 'time', targetValue: 20, restDurationS: 30, targetPace: 115 };
+    await rowOnPage('watts', { plan: { type: 'intervals', intervals: [interval, interval] } });
+
+    await rowForSeconds(5);
+
+    expect(screen.getByLabelText(/^0:2\d rest$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^2:00\.\d last interval’s split$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('0:20 next, at 1:55.0')).toBeOnTheScreen();
   });
 
   test('sees the heart-rate zone', async () => {

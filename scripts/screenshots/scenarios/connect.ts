@@ -1,6 +1,11 @@
 import type { SimulatorControls } from '@/dev/monitor/controls';
 import type { Scenario } from '@/scripts/screenshots/scenario';
-import { connectMonitor, setSimulator } from '@/scripts/screenshots/steps/rowing';
+import {
+  connectMonitor,
+  rowForSeconds,
+  sendWorkout,
+  setSimulator,
+} from '@/scripts/screenshots/steps/rowing';
 import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
 
 const FIRST_RUN = { screen: 'connect', settings: { hasCompletedFirstRun: false } };
@@ -36,6 +41,7 @@ export const scenarios: Scenario[] = [
   createSearchScenario('denied', { bluetoothState: 'unauthorized' }, 'Bluetooth isn’t allowed'),
   createSearchScenario('bluetooth-off', { bluetoothState: 'poweredOff' }, 'Bluetooth is off'),
   createSearchScenario('location-off', { bluetoothState: 'locationOff' }, 'Location is off'),
+  createSearchScenario('unsupported', { bluetoothState: 'unsupported' }, 'isn’t available'),
   createSearchScenario('connecting', { connectDelayMs: 60_000 }, 'Connecting…', {
     pressesMonitor: true,
   }),
@@ -52,6 +58,17 @@ export const scenarios: Scenario[] = [
       await connectMonitor(app);
       await app.openRoute('/connect');
       await app.waitForText('Weak signal');
+    },
+  },
+  {
+    screen: 'connect',
+    state: 'forget-mid-row',
+    async prepare(app) {
+      await sendWorkout(app);
+      await rowForSeconds(app, 60);
+      await app.pressControl('Minimise');
+      await app.openRoute('/connect');
+      await app.pressControl('Forget');
     },
   },
 ];

@@ -55,6 +55,7 @@ export const scenarios: Scenario[] = [
     viewports: ['phone', 'smallPhone', 'tabletLandscape'],
     prepare: (app) => app.waitForText('No rower connected'),
   },
+  { screen: 'home', state: 'connect-first', prepare: (app) => app.pressControl('Just Row') },
   createScenario(
     'connected',
     async (app) => {

@@ -8,8 +8,19 @@ import {
   sendWorkout,
   setSimulator,
 } from '@/scripts/screenshots/steps/rowing';
+import { createOpponentRecord } from '@/scripts/screenshots/steps/summaryRecords';
 import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
 import type { WorkoutPlan } from '@/types/plan';
+
+const LONG_INTERVAL_PLAN: WorkoutPlan = {
+  type: 'intervals',
+  intervals: Array.from({ length: 12 }, () => ({
+    type: 'distance',
+    targetValue: 10_000,
+    restDurationS: 60,
+    targetPace: 120,
+  })),
+};
 
 async function rowWorkout(
   app: AppDriver,
@@ -37,7 +48,31 @@ const splitScenarios: Omit<Scenario, 'screen'>[] = [
     },
   },
   { state: 'on-pace', prepare: (app) => rowWorkout(app, PLAN_2K, 298, 118.4) },
+  {
+    state: 'race',
+    async prepare(app) {
+      await sendWorkout(
+        app,
+        { type: 'distance', targetValue: 2000, targetPace: null },
+        createOpponentRecord(),
+      );
+      await rowForSeconds(app, 200, 105.4);
+    },
+  },
   { state: 'waiting', prepare: (app) => sendWorkout(app) },
+  {
+    state: 'waiting-reconnecting',
+    async prepare(app) {
+      await sendWorkout(app);
+      await setSimulator(app, { isInRange: false });
+      await app.waitForText('Reconnecting');
+    },
+  },
+  {
+    state: 'longest-title',
+    viewports: ['smallPhone', 'largeText'],
+    prepare: (app) => rowWorkout(app, LONG_INTERVAL_PLAN, 30, 135),
+  },
   {
     state: 'interval-work',
     viewports: ['phone', 'smallPhone'],
@@ -101,6 +136,15 @@ export const scenarios: Scenario[] = [
     viewports: ['phone', 'smallPhone', 'landscape'],
     async prepare(app) {
       await rowWorkout(app, PLAN_2K, 302, 125.2);
+      await app.pressControl('Minimise');
+    },
+  },
+  {
+    screen: 'live-split',
+    state: 'minimised-longest-values',
+    viewports: ['smallPhone', 'tablet', 'largeText'],
+    async prepare(app) {
+      await rowWorkout(app, { type: 'distance', targetValue: 42_195, targetPace: 120 }, 3700, 125);
       await app.pressControl('Minimise');
     },
   },

@@ -70,7 +70,20 @@ export const scenarios: Scenario[] = [
     },
   ]),
   ...createPageScenarios('live-heart-rate', 'heartRate', [
-    { state: 'no-signal', prepare: (app) => rowAsSubscriber(app) },
+    {
+      state: 'no-signal',
+      viewports: ['phone', 'smallPhone'],
+      prepare: (app) => rowAsSubscriber(app),
+    },
+    {
+      state: 'interval-rest',
+      viewports: ['phone', 'smallPhone', 'landscape', 'largeText'],
+      async prepare(app) {
+        await setSimulator(app, { hasHeartRateStrap: true });
+        await rowAsSubscriber(app, INTERVAL_PLAN);
+        await rowForSeconds(app, 70);
+      },
+    },
   ]),
   ...createPageScenarios('live-pace-chart', 'paceChart', [
     { state: 'intervals', prepare: (app) => rowAsSubscriber(app, INTERVAL_PLAN) },
