@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
 import type { DistanceTotals } from '@/lib/db/historyQueries';
-import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import { useFigureSize } from '@/lib/hooks/useFigureSize';
 import type { DateRange } from '@/utils/calendar';
 import { formatMeters, NO_VALUE } from '@/utils/format';
 import { formatLocalDate } from '@/utils/localTime';
 
 // Sized for "99,999,999".
 const FIGURE_SIZE = 34;
-const NARROW_FIGURE_SIZE = 28;
 
 interface DistanceTotalsCardProps {
   season: DateRange;
@@ -19,7 +18,7 @@ interface DistanceTotalsCardProps {
 }
 
 export function DistanceTotalsCard({ season, totals }: DistanceTotalsCardProps): ReactElement {
-  const size = useWindowLayout().isNarrow ? NARROW_FIGURE_SIZE : FIGURE_SIZE;
+  const size = useFigureSize(FIGURE_SIZE);
   return (
     <Card className="flex-row py-3">
       <Stat

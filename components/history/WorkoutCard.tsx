@@ -7,6 +7,7 @@ import { SyncMark } from '@/components/sync/SyncMark';
 import { CARD_CLASSES } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Text } from '@/components/ui/text';
+import { useFigureSize } from '@/lib/hooks/useFigureSize';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { Workout } from '@/types/workout';
@@ -26,6 +27,7 @@ export function WorkoutCard({
   onSelectWorkout,
 }: WorkoutSelection & { workout: Workout }): ReactElement {
   const { isNarrow } = useWindowLayout();
+  const paceSize = useFigureSize(28);
   const isSelected = workout.id === selectedWorkoutId;
   return (
     <Pressable
@@ -49,14 +51,14 @@ export function WorkoutCard({
       </View>
       <View className="flex-1">
         <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
-          <Text className="font-semibold text-lg">{formatWorkoutTitle(workout)}</Text>
+          <Text className="shrink font-semibold text-lg">{formatWorkoutTitle(workout)}</Text>
           <BestBadge workoutId={workout.id} isCompact />
           <SyncMark workoutId={workout.id} />
         </View>
         <Text variant="caption">{formatWorkoutDetails(workout, isNarrow ? 2 : 3)}</Text>
       </View>
       <View className="items-end">
-        <Figure size={28}>{formatPace(workout.avgPace)}</Figure>
+        <Figure size={paceSize}>{formatPace(workout.avgPace)}</Figure>
         <Text variant="caption" maxFontSizeMultiplier={1.2} className="text-[12px] leading-[15px]">
           /500 m
         </Text>

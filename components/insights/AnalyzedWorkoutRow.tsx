@@ -38,7 +38,9 @@ export function AnalyzedWorkoutRow({
         className="gap-2 py-3.5 active:opacity-60"
       >
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="label">{formatWorkoutTitle(workout)}</Text>
+          <Text variant="label" className="shrink">
+            {formatWorkoutTitle(workout)}
+          </Text>
           <Text variant="caption">{formatWorkoutStart(workout, 'EEE d MMM')}</Text>
         </View>
         {children}

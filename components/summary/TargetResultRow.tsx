@@ -21,7 +21,9 @@ export function TargetResultRow({ record }: { record: WorkoutRecord }): ReactEle
     <>
       <Divider />
       <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="description">{formatTargetPaces(results)}</Text>
+        <Text variant="description" className="shrink">
+          {formatTargetPaces(results)}
+        </Text>
         <View className="flex-row items-center gap-1">
           <Icon
             icon={isMet ? Check : ArrowDown}

@@ -36,7 +36,9 @@ export function TotalsCard({ record, contentWidth }: TotalsCardProps): ReactElem
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="caption">{formatWorkoutStart(workout, `${datePattern} · HH:mm`)}</Text>
+        <Text variant="caption" className="shrink">
+          {formatWorkoutStart(workout, `${datePattern} · HH:mm`)}
+        </Text>
         <BestBadge workoutId={workout.id} />
       </View>
       <View className="flex-row">

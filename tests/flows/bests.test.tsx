@@ -79,6 +79,14 @@ test('offers to race a best', async () => {
   expect(getButton('Race this row')).toBeEnabled();
 });
 
+test('says that a race covers the whole workout around a best', async () => {
+  await launchInsights('Bests', { records });
+
+  await pressControl('1k');
+
+  expect(getButton('Race the whole row')).toBeEnabled();
+});
+
 test('shows a best beside the list on a tablet', async () => {
   setWindowSize(1180, 820);
   await launchInsights('Bests', { records });

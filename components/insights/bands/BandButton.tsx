@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { convertPaceToWatts } from '@/lib/analysis/pace';
 import type { PaceBand } from '@/lib/analysis/paceBands';
+import { useFigureSize } from '@/lib/hooks/useFigureSize';
 import { useSetDefaultTargetPace } from '@/lib/hooks/usePlanDraft';
-import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { formatInteger, formatPace } from '@/utils/format';
 
@@ -32,7 +32,7 @@ export function BandButton({
   band: PaceBand;
   bandIndex: number;
 }): ReactElement {
-  const { isNarrow } = useWindowLayout();
+  const figureSize = useFigureSize(25);
   const setDefaultTargetPace = useSetDefaultTargetPace();
   const isSelected = useSettingsStore((settings) => settings.defaultTargetPace === band.targetPace);
   const { paces, watts } = formatRanges(band);
@@ -56,7 +56,7 @@ export function BandButton({
     >
       <BandRow bandIndex={bandIndex}>
         <View className="items-end gap-0.5">
-          <Figure size={isNarrow ? 20 : 25} className={isSelected ? 'text-accent' : undefined}>
+          <Figure size={figureSize} className={isSelected ? 'text-accent' : undefined}>
             {paces}
           </Figure>
           <Text variant="caption" maxFontSizeMultiplier={1.3}>

@@ -4,10 +4,10 @@ import { BandButton } from '@/components/insights/bands/BandButton';
 import { BandOffsetList } from '@/components/insights/bands/BandOffsetList';
 import { Missing2kNotice } from '@/components/insights/bands/Missing2kNotice';
 import { EffortFigures } from '@/components/insights/bests/EffortFigures';
-import { ColumnsContent } from '@/components/insights/ColumnsContent';
 import { QueryContent } from '@/components/insights/QueryContent';
 import { Card } from '@/components/ui/card';
 import { ListSection } from '@/components/ui/list-section';
+import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { getEffortPace } from '@/lib/analysis/effortStandards';
 import { listPaceBands } from '@/lib/analysis/paceBands';
@@ -17,19 +17,17 @@ import type { BestEffort } from '@/types/analysis';
 function renderBands(baseEffort: BestEffort | null): ReactElement {
   if (baseEffort === null) {
     return (
-      <ColumnsContent leading={<Missing2kNotice />}>
+      <ScrollContent>
+        <Missing2kNotice />
         <BandOffsetList />
-      </ColumnsContent>
+      </ScrollContent>
     );
   }
   return (
-    <ColumnsContent
-      leading={
-        <Card>
-          <EffortFigures effort={baseEffort} paceLabel="base split /500 m" />
-        </Card>
-      }
-    >
+    <ScrollContent>
+      <Card>
+        <EffortFigures effort={baseEffort} paceLabel="base split /500 m" />
+      </Card>
       <ListSection>
         {listPaceBands(getEffortPace(baseEffort)).map((band, bandIndex) => (
           <BandButton key={band.name} band={band} bandIndex={bandIndex} />
@@ -38,7 +36,7 @@ function renderBands(baseEffort: BestEffort | null): ReactElement {
       <Text variant="caption" className="text-center">
         Tap a band to make it your target pace.
       </Text>
-    </ColumnsContent>
+    </ScrollContent>
   );
 }
 

@@ -13,7 +13,7 @@ export function Missing2kNotice(): ReactElement {
       icon={Gauge}
       tone="accent"
       title="Row a 2k to unlock"
-      message="Your bands come from your best 2,000 m."
+      message="Your best 2k sets the bands."
     >
       <StartWorkoutButton
         variant="secondary"

@@ -34,7 +34,12 @@ function CurrentBestCard({ best }: { best: PersonalBest }): ReactElement {
           className="grow px-3"
           onPress={() => router.navigate(`/workout/${best.workout.id}`)}
         />
-        <RaceButton workout={best.workout} variant="primary" className="grow px-3" />
+        <RaceButton
+          workout={best.workout}
+          label={scope === null ? undefined : 'Race the whole row'}
+          variant="primary"
+          className="grow px-3"
+        />
       </View>
     </Card>
   );

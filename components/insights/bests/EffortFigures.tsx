@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatEffortValue, formatStandardName } from '@/components/insights/bests/formatEffort';
 import { Stat } from '@/components/ui/stat';
 import { getEffortPace } from '@/lib/analysis/effortStandards';
-import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import { useFigureSize } from '@/lib/hooks/useFigureSize';
 import type { BestEffort } from '@/types/analysis';
 import { formatPace } from '@/utils/format';
 
@@ -14,7 +14,7 @@ interface EffortFiguresProps {
 }
 
 export function EffortFigures({ effort, paceLabel }: EffortFiguresProps): ReactElement {
-  const size = useWindowLayout().isNarrow ? 40 : 46;
+  const size = useFigureSize(46);
   return (
     <View className="flex-row flex-wrap gap-3">
       <Stat

@@ -11,6 +11,7 @@ import { Figure } from '@/components/ui/figure';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
+import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { PersonalBest } from '@/types/analysis';
 import { joinDetails } from '@/utils/format';
 import { preventLineBreaks } from '@/utils/preventLineBreaks';
@@ -46,7 +47,7 @@ export function EffortRow({
     >
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="label" className={selectionClass}>
+          <Text variant="label" className={mergeClasses('shrink', selectionClass)}>
             {title}
           </Text>
           {badge}

@@ -27,9 +27,7 @@ export function ProgressionCard({
     return (
       <Card className="gap-1">
         <CardHeading title="Progress" />
-        <Text variant="description">
-          This is your first mark. Beat it and your progress shows here.
-        </Text>
+        <Text variant="description">This is your first. Beat it and your progress shows here.</Text>
       </Card>
     );
   }

@@ -5,8 +5,8 @@ import { formatMetric, type TrendMetric } from '@/components/insights/trends/tre
 import { CARD_CLASSES } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Text } from '@/components/ui/text';
+import { useFigureSize } from '@/lib/hooks/useFigureSize';
 import { useToday } from '@/lib/hooks/useToday';
-import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { TrendPeriod, TrendUnit } from '@/types/analysis';
 
@@ -27,7 +27,7 @@ export function MetricCard({
   isSelected,
   onPress,
 }: MetricCardProps): ReactElement {
-  const { isNarrow } = useWindowLayout();
+  const figureSize = useFigureSize(34);
   const previousName = period.to >= useToday() ? `last ${unit}` : `${unit} before`;
   const value = formatMetric(metric, period);
   const comparison = `${previousName} ${formatMetric(metric, previousPeriod)}`;
@@ -46,7 +46,7 @@ export function MetricCard({
       <Text variant="label" maxFontSizeMultiplier={1.4} className="text-sm">
         {metric.label}
       </Text>
-      <Figure size={isNarrow ? 28 : 34}>{value}</Figure>
+      <Figure size={figureSize}>{value}</Figure>
       <Text variant="caption" maxFontSizeMultiplier={1.4}>
         {comparison}
       </Text>

@@ -7,6 +7,7 @@ import { formatMetric, type TrendMetric } from '@/components/insights/trends/tre
 import { Card } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Text } from '@/components/ui/text';
+import { useFigureSize } from '@/lib/hooks/useFigureSize';
 import { useToday } from '@/lib/hooks/useToday';
 import type { TrendPage } from '@/lib/hooks/useTrendPage';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
@@ -33,7 +34,8 @@ export function TrendChartCard({
   onSelect,
   children,
 }: TrendChartCardProps): ReactElement {
-  const { isTablet, isLandscape, isNarrow } = useWindowLayout();
+  const { isTablet, isLandscape } = useWindowLayout();
+  const figureSize = useFigureSize(54);
   const selectedPeriod = periods[selectedIndex];
   const isInProgress = selectedPeriod.to >= useToday();
   const height =
@@ -58,7 +60,7 @@ export function TrendChartCard({
           {children}
         </View>
         <View accessible className="max-w-full flex-row items-end gap-1.5 self-start">
-          <Figure size={isNarrow ? 44 : 54}>{formatMetric(metric, selectedPeriod)}</Figure>
+          <Figure size={figureSize}>{formatMetric(metric, selectedPeriod)}</Figure>
           <Text variant="caption" maxFontSizeMultiplier={1.3} className="shrink pb-0.5">
             {metric.getUnit(metric.getValue(selectedPeriod))}
             {isInProgress && ' so far'}

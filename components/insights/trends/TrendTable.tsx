@@ -10,7 +10,8 @@ import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { formatLocalDate } from '@/utils/localTime';
 
-const COLUMN_WEIGHTS = [10, 12, 12, 11, 10];
+// Proportional to each column's longest text: "May ’26", "1,000,000", "100:00:00" and two headings.
+const COLUMN_WEIGHTS = [44, 59, 60, 50, 41];
 
 interface TableRowProps {
   cells: string[];

@@ -4,7 +4,7 @@ import type { Scenario } from '@/scripts/screenshots/scenario';
 import { injectQueryFault } from '@/scripts/screenshots/steps/database';
 import { createExtremeHistory } from '@/scripts/screenshots/steps/extremeHistory';
 import { createCompleteRecord } from '@/scripts/screenshots/steps/summaryRecords';
-import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
+import { ALL_VIEWPORTS, VIEWPORTS } from '@/scripts/screenshots/viewports';
 
 const HISTORY_DAY_COUNT = 50;
 const HISTORY_SQL_FRAGMENT = 'ORDER BY localDate DESC';
@@ -69,8 +69,10 @@ export const scenarios: Scenario[] = [
   {
     screen: 'calendar',
     state: 'day',
-    viewports: ['phone', 'landscape'],
+    viewports: ['smallPhone', 'phone', 'landscape'],
     async prepare(app) {
+      // On a small phone the press also scrolls the day's workouts into view.
+      await app.page.setViewportSize(VIEWPORTS.smallPhone);
       await openHistory(app);
       await openCalendar(app);
       await app.pressControl(/^\w+ \d+ \w+, [\d,]+ m$/);
