@@ -12,7 +12,7 @@ import type { StrokePacket, StrokePowerPacket } from '@/types/monitorPackets';
 import type { Stroke } from '@/types/workout';
 
 /** The figures of a stroke that come from a status sample. */
-export type StrokeReadings = Pick<Stroke, 'pace' | 'rate' | 'hr'> & { pausedS: number };
+export type StrokeReadings = Pick<Stroke, 'pace' | 'rate' | 'hr' | 'pausedS'>;
 
 /** The strokes of one workout, each joined from several packets. */
 export class StrokeLog {
