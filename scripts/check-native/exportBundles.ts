@@ -14,7 +14,7 @@ export const MAX_BUNDLE_SIZE_MB = 6;
 const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 export const BUNDLE_FORMAT = CAN_COMPILE_BYTECODE ? 'Hermes bytecode' : 'minified JavaScript';
 
-export interface Bundle {
+interface Bundle {
   platform: string;
   sizeMb: number;
   /** Paths from the project root, each with a leading slash. */
