@@ -10,11 +10,12 @@ export const queryKeys = {
   hasStrokes: (workoutId: string): QueryKey => ['workouts', 'hasStrokes', workoutId],
   workoutDateRange: ['workouts', 'dateRange'],
   trend: (from: LocalDate, to: LocalDate): QueryKey => ['workouts', 'trend', from, to],
-  workoutRecord: (workoutId: string | null): QueryKey => ['workouts', 'record', workoutId],
   workoutCount: ['workouts', 'count'],
   history: (type: WorkoutType | null): QueryKey => ['workouts', 'history', type],
   workoutsInRange: (from: LocalDate, to: LocalDate): QueryKey => ['workouts', 'range', from, to],
   distanceTotals: (seasonStart: LocalDate): QueryKey => ['workouts', 'distanceTotals', seasonStart],
+
+  workoutRecord: (workoutId: string | null): QueryKey => ['workoutRecord', workoutId],
 
   analysis: ['analysis'],
   personalBests: (today: LocalDate): QueryKey => ['analysis', 'personalBests', today],
