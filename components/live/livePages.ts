@@ -8,7 +8,7 @@ import { PaceChartPage } from '@/components/live-pro/PaceChartPage';
 import { WattsPage } from '@/components/live-pro/WattsPage';
 import { PaceViewPage } from '@/components/pace-view/PaceViewPage';
 
-export interface LivePage {
+interface LivePage {
   /** Stored in the `lastLivePageId` setting. */
   id: string;
   title: string;

@@ -20,7 +20,7 @@ const PAGE_HEIGHTS = {
   landscape: { fixedHeight: 90, scaledHeight: 200 },
 };
 
-export interface LiveLayout {
+interface LiveLayout {
   isLandscape: boolean;
   isTablet: boolean;
   /** From the window's edges to the content. */

@@ -28,7 +28,7 @@ export function formatRest(restDurationS: number): string {
 }
 
 /** "5,000 m @ 2:04", "4 × 1,000 m", "1,000 m + 500 m" or "5 intervals" */
-export function formatPlanLabel(plan: WorkoutPlan): string {
+function formatPlanLabel(plan: WorkoutPlan): string {
   const title = formatPlanTitle(plan);
   if (plan.type !== 'intervals') return appendTargetPace(title, plan.targetPace);
 

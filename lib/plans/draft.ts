@@ -12,7 +12,7 @@ import type { WorkoutType } from '@/types/workout';
 
 // A draft holds the text of every field, hidden ones too, so that switching type loses nothing.
 
-export type PieceTexts = Record<PieceTarget['type'], string>;
+type PieceTexts = Record<PieceTarget['type'], string>;
 
 export interface PaceDraft {
   isEnabled: boolean;
