@@ -59,7 +59,7 @@ export function CheckoutPanel(): ReactElement {
             size="small"
             className="px-2"
             isBusy={flow.status === 'restoring'}
-            disabled={flow.status === 'purchasing'}
+            disabled={flow.status === 'purchasing' || flow.status === 'pending'}
             onPress={flow.restorePurchases}
           />
         )}

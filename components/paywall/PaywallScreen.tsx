@@ -14,9 +14,12 @@ import { Wordmark } from '@/components/ui/wordmark';
 import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
+const FULL_COLUMN_MIN_WINDOW_HEIGHT = 740;
+
 export function PaywallScreen(): ReactElement {
-  const { isLandscape, isTablet, isWide, isNarrow } = useWindowLayout();
+  const { height, isLandscape, isTablet, isWide, isNarrow } = useWindowLayout();
   const hasTwoColumns = isWide && isLandscape;
+  const isCompact = isNarrow || (!hasTwoColumns && height < FULL_COLUMN_MIN_WINDOW_HEIGHT);
   return (
     <Screen>
       <PaywallGlow />
@@ -32,8 +35,8 @@ export function PaywallScreen(): ReactElement {
         )}
       >
         <View className={mergeClasses('gap-4', hasTwoColumns && 'flex-1')}>
-          <PaywallHeading isCompact={isNarrow || (isLandscape && !isTablet)} />
-          <ProBenefits />
+          <PaywallHeading isCompact={isCompact || (isLandscape && !isTablet)} />
+          <ProBenefits isCompact={isCompact} />
         </View>
         <View className={mergeClasses(hasTwoColumns && 'flex-1')}>
           <CheckoutPanel />

@@ -3,18 +3,19 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { PlanPrice } from '@/components/paywall/PlanPrice';
 import { PLAN_NAMES } from '@/components/paywall/subscriptionText';
 import { CARD_CLASSES } from '@/components/ui/card';
-import { Figure } from '@/components/ui/figure';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { Product } from '@/types/billing';
 
 interface PlanOptionProps {
   product: Product;
   savingPercent: number;
+  /** The same for every plan, so that their prices share one layout. */
+  hasLongPrices: boolean;
   isSelected: boolean;
   disabled: boolean;
   onPress: () => void;
@@ -23,10 +24,10 @@ interface PlanOptionProps {
 export function PlanOption({
   product,
   savingPercent,
+  hasLongPrices,
   isSelected,
   ...props
 }: PlanOptionProps): ReactElement {
-  const { isNarrow } = useWindowLayout();
   const { displayPrice, period } = product;
   const detail = savingPercent > 0 ? `Save ${savingPercent}%` : 'Cancel any time';
   return (
@@ -46,18 +47,16 @@ export function PlanOption({
         color={isSelected ? 'accent' : 'muted-foreground'}
         size={22}
       />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <View>
-          <Text variant="label">{PLAN_NAMES[period]}</Text>
-          <Text
-            variant="caption"
-            className={mergeClasses(savingPercent > 0 && 'font-medium text-accent')}
-          >
-            {detail}
-          </Text>
-        </View>
-        <Figure size={isNarrow ? 20 : 26}>{`${displayPrice} / ${period}`}</Figure>
+      <View className="flex-1">
+        <Text variant="label">{PLAN_NAMES[period]}</Text>
+        <Text
+          variant="caption"
+          className={mergeClasses(savingPercent > 0 && 'font-medium text-accent')}
+        >
+          {detail}
+        </Text>
       </View>
+      <PlanPrice product={product} hasLongPrices={hasLongPrices} />
     </Pressable>
   );
 }

@@ -13,6 +13,8 @@ import { calculateYearlySavingPercent } from '@/lib/billing/products';
 import { useBillingProducts } from '@/lib/hooks/useBillingProducts';
 import { useStoreName } from '@/lib/hooks/useStoreName';
 
+const MAX_SHORT_PRICE_LENGTH = 7;
+
 export function PlanPicker({ flow }: { flow: PurchaseFlow }): ReactElement {
   const storeName = useStoreName();
   const { data: products, isFetching, isError, refetch } = useBillingProducts();
@@ -44,6 +46,9 @@ export function PlanPicker({ flow }: { flow: PurchaseFlow }): ReactElement {
   const selectedProduct = products.find(({ id }) => id === selectedId) ?? products[0];
   const { trial } = selectedProduct;
   const purchaseLabel = trial ? `Start ${trial.count}-${trial.unit} free trial` : 'Subscribe';
+  const hasLongPrices = products.some(
+    ({ displayPrice }) => displayPrice.length > MAX_SHORT_PRICE_LENGTH,
+  );
   const isPurchasing = flow.status === 'purchasing';
   return (
     <>
@@ -53,6 +58,7 @@ export function PlanPicker({ flow }: { flow: PurchaseFlow }): ReactElement {
             key={product.id}
             product={product}
             savingPercent={product.period === 'year' ? calculateYearlySavingPercent(products) : 0}
+            hasLongPrices={hasLongPrices}
             isSelected={product === selectedProduct}
             disabled={flow.isBusy}
             onPress={() => setSelectedId(product.id)}

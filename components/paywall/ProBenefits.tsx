@@ -9,7 +9,6 @@ import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useBillingProducts } from '@/lib/hooks/useBillingProducts';
-import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 
 const BENEFITS = [
   {
@@ -31,21 +30,20 @@ const FAMILY_BENEFIT = {
   detail: 'One subscription, through Family Sharing',
 };
 
-export function ProBenefits(): ReactElement {
+/** `isCompact` omits the details, which would push the purchase button off a small window. */
+export function ProBenefits({ isCompact }: { isCompact: boolean }): ReactElement {
   const isFamilyShareable = useBillingProducts().data?.every(
     (product) => product.isFamilyShareable,
   );
   const benefits = isFamilyShareable ? [...BENEFITS, FAMILY_BENEFIT] : BENEFITS;
-  // A narrow window omits the details, which would push the purchase button off the screen.
-  const { isNarrow } = useWindowLayout();
   return (
-    <View className={isNarrow ? 'gap-1.5' : 'gap-3'}>
+    <View className={isCompact ? 'gap-1.5' : 'gap-3'}>
       {benefits.map(({ icon, title, detail }) => (
         <View key={title} accessible className="flex-row items-center gap-3">
-          {isNarrow ? <Icon icon={icon} color="accent" /> : <IconTile icon={icon} />}
+          {isCompact ? <Icon icon={icon} color="accent" /> : <IconTile icon={icon} />}
           <View className="flex-1">
             <Text variant="label">{title}</Text>
-            {!isNarrow && <Text variant="caption">{detail}</Text>}
+            {!isCompact && <Text variant="caption">{detail}</Text>}
           </View>
         </View>
       ))}

@@ -22,7 +22,7 @@ const NOTICES: Partial<Record<PurchaseStatus, ComponentProps<typeof Notice>>> = 
     icon: TriangleAlert,
     tone: 'destructive',
     title: 'The purchase didn’t go through',
-    message: 'Check your connection and payment method, then try again.',
+    message: 'Check your connection and payment method.',
   },
   nothingToRestore: {
     icon: Info,

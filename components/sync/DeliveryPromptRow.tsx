@@ -39,7 +39,7 @@ export function DeliveryPromptRow({
           onPress={() =>
             delivery.status === 'needsReconnect' ? connect() : sendWorkout(workoutId)
           }
-          className="px-0"
+          className="justify-end px-0"
         />
       </View>
       {prompt.explanation !== null && (

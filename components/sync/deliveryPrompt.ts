@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { MIN_LOGBOOK_DISTANCE_M, MIN_LOGBOOK_DURATION_S } from '@/lib/sync/shortWorkout';
 import type { Delivery, SyncJob } from '@/types/sync';
 
-export interface DeliveryPrompt {
+interface DeliveryPrompt {
   actionLabel: string;
   explanation: string | null;
 }

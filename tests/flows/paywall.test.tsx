@@ -148,13 +148,16 @@ describe('purchase', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('accepts no second purchase while one awaits approval', async () => {
-    await launchWithBilling({ purchaseResult: 'pending' });
+  test.each([TRIAL_LABEL, 'Restore purchases'])(
+    'disables "%s" while a purchase awaits approval',
+    async (name) => {
+      await launchWithBilling({ purchaseResult: 'pending' });
 
-    await pressControl(TRIAL_LABEL);
+      await pressControl(TRIAL_LABEL);
 
-    expect(screen.getByRole('button', { name: TRIAL_LABEL })).toBeDisabled();
-  });
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    },
+  );
 
   test('confirms the subscription when a pending purchase is approved', async () => {
     const app = await launchWithBilling({ purchaseResult: 'pending' });
