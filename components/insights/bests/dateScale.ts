@@ -9,7 +9,7 @@ import { toWallClock } from '@/utils/localTime';
 // A longer span contains the first day of at least two months.
 const MAX_DAY_SCALE_SPAN_DAYS = 62;
 
-export interface DateScale {
+interface DateScale {
   axis: ChartAxis;
   getPosition: (wallClock: Date) => number;
 }

@@ -74,7 +74,7 @@ export function TrendTable({
   return (
     <ListSection>
       <TableRow
-        cells={[unit, 'm', 'time', 'sessions', '/500 m']}
+        cells={[unit, 'm', 'time', 'sessions', 'split']}
         textClassName="text-muted-foreground"
       />
       {rows.reverse()}
