@@ -50,7 +50,7 @@ const SAMPLES_SQL = `SELECT ${createJsonAggregate(SAMPLE_COLUMNS)} AS strokesJso
 const STROKES_SQL = `
   SELECT ${createJsonAggregate(SCALAR_COLUMNS)} AS strokesJson,
     json_group_array(ifnull(length(forceCurve), 0) / 2) AS curveLengthsJson,
-    unhex(group_concat(hex(forceCurve), '')) AS joinedCurves
+    nullif(unhex(group_concat(hex(forceCurve), '')), x'') AS joinedCurves
   FROM ${ORDERED_STROKES}`;
 
 interface StrokesRow {
