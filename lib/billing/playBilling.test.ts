@@ -93,6 +93,16 @@ describe('purchase', () => {
     expect(await createFixture(options).billing.purchase(YEARLY_ID)).toBe(expectedOutcome);
   });
 
+  test.each(['pending', 'purchased'])('sells no second plan while one is %s', async (state) => {
+    const { billing, play } = createFixture({
+      purchase: { productId: 'pacelane.pro.monthly', state },
+    });
+
+    await billing.purchase(YEARLY_ID);
+
+    expect(play.purchase).not.toHaveBeenCalled();
+  });
+
   test('rejects on any other response code', async () => {
     const { billing } = createFixture({ responseCode: 3 });
 

@@ -60,6 +60,12 @@ export function createPlayBilling(play: PlayModule, settingsStorage: SettingsSto
       });
     },
     async purchase(productId) {
+      // Google Play refuses a product that is already owned, but would sell the other plan beside it.
+      const otherPurchases = (await queryPurchases()).filter(
+        (owned) => owned.productId !== productId,
+      );
+      if (otherPurchases.length > 0) return getPurchaseOutcome(otherPurchases);
+
       const offer = selectOffer(await play.getOffers([productId]), productId);
       if (offer === undefined) throw new Error(`No offer for productId = ${productId}`);
 
