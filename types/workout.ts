@@ -73,6 +73,8 @@ export interface Split {
   avgHr: number | null;
   restDistanceM: number;
   restDurationS: number;
+  /** True for an interval whose result was missed, so that its values are not the monitor's own. */
+  isEstimated: boolean;
 }
 
 /** One stroke. A measurement that the source did not report is 0, except `hr`, which is null. */

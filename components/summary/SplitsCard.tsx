@@ -22,7 +22,7 @@ function describeLine(line: SplitLine, columns: readonly SplitColumn[]): string 
   const values = line.cells.map(
     (cell, index) => cell !== NO_VALUE && `${cell} ${columns[index].spokenUnit}`.trim(),
   );
-  return [...values, line.targetText, line.isBehindTarget && 'slower than target', line.restText]
+  return [...values, line.targetText, line.isBehindTarget && 'slower than target', line.detailText]
     .filter(Boolean)
     .join(', ');
 }
@@ -58,9 +58,9 @@ export function SplitsCard({ record, contentWidth }: SplitsCardProps): ReactElem
             className="border-t border-border py-2"
           >
             <SplitCells layout={layout} cells={line.cells} isBehindTarget={line.isBehindTarget} />
-            {(line.restText !== '' || line.targetText !== '') && (
+            {(line.detailText !== '' || line.targetText !== '') && (
               <View className="flex-row flex-wrap justify-between gap-x-3">
-                <Text variant="caption">{line.restText}</Text>
+                <Text variant="caption">{line.detailText}</Text>
                 <Text variant="caption">{line.targetText}</Text>
               </View>
             )}

@@ -24,8 +24,8 @@ export interface SplitColumn {
 export interface SplitLine {
   cells: string[];
   isBehindTarget: boolean;
-  /** An interval's rest and target. Empty for other splits. */
-  restText: string;
+  /** An interval's rest, whether it is estimated, and its target. Empty for other splits. */
+  detailText: string;
   targetText: string;
 }
 
@@ -91,11 +91,12 @@ function listLeadingColumns({ workout, splits }: WorkoutRecord): SplitColumn[] {
   ];
 }
 
-function formatRest({ restDurationS, restDistanceM }: Split): string {
-  if (restDurationS === 0) return '';
+function formatDetail({ isEstimated, restDurationS, restDistanceM }: Split): string {
+  const hasRest = restDurationS > 0;
   return joinDetails([
-    `Rest ${formatDuration(restDurationS)}`,
-    restDistanceM > 0 && formatDistance(restDistanceM),
+    isEstimated && 'Estimated',
+    hasRest && `Rest ${formatDuration(restDurationS)}`,
+    hasRest && restDistanceM > 0 && formatDistance(restDistanceM),
   ]);
 }
 
@@ -110,7 +111,7 @@ export function createSplitTable(record: WorkoutRecord): SplitTable {
     return {
       cells: columns.map(({ formatCell }) => formatCell(split)),
       isBehindTarget: isBehindPace(split.pace, targetPace),
-      restText: formatRest(split),
+      detailText: formatDetail(split),
       targetText: hasIntervalTarget ? `target ${formatPace(targetPace)}` : '',
     };
   });

@@ -124,8 +124,10 @@ describe('5 × 1,000 m', () => {
     expect(findBestEfforts(record)).toContainEqual({ key: '1000m', value: 200, scope: 'interval' });
   });
 
-  test('ignores the estimated result of an interval rowed before connecting', () => {
-    const splits = record.splits.map((split) => (split.index < 3 ? { ...split, rate: 0 } : split));
+  test('ignores the estimated result of an interval', () => {
+    const splits = record.splits.map((split) =>
+      split.index < 3 ? { ...split, isEstimated: true } : split,
+    );
     const strokes = record.strokes.filter((stroke) => stroke.intervalIndex >= 3);
 
     expect(getValues({ ...record, splits, strokes })['1000m']).toBe(250);

@@ -32,11 +32,9 @@ function isWholePiece({ workout, strokes }: AnalysisInput): boolean {
   return matchesTarget(workout, { type, targetValue });
 }
 
-function isWholeInterval({ intervals, source }: Workout, split: Split): boolean {
-  // An interval that the recorder never saw has no rate, and only an estimated share of the totals.
-  if (source === 'recorded' && split.rate === 0) return false;
+function isWholeInterval({ intervals }: Workout, split: Split): boolean {
   const target = intervals?.at(split.index);
-  return target !== undefined && matchesTarget(split, target);
+  return !split.isEstimated && target !== undefined && matchesTarget(split, target);
 }
 
 function createContinuousPiece(input: AnalysisInput): Piece {
@@ -55,10 +53,14 @@ function listIntervalPieces({ workout, splits, strokes }: AnalysisInput): Piece[
   return splits.map((split) => {
     const start = finish;
     finish = { t: start.t + split.durationS, distanceM: start.distanceM + split.distanceM };
+    const intervalStrokes = strokesByInterval.get(split.index) ?? [];
+    const lastKnownPosition = split.isEstimated
+      ? (intervalStrokes.findLast((stroke) => !stroke.isRest) ?? start)
+      : finish;
     return {
       scope: 'interval',
       result: isWholeInterval(workout, split) ? split : null,
-      runs: listSampleRuns(strokesByInterval.get(split.index) ?? [], start, finish).map(indexRun),
+      runs: listSampleRuns(intervalStrokes, start, lastKnownPosition).map(indexRun),
     };
   });
 }

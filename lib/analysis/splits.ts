@@ -66,6 +66,7 @@ export function createSplit(distanceM: number, durationS: number, averages: Aver
     avgHr: averages.hr,
     restDistanceM: 0,
     restDurationS: 0,
+    isEstimated: false,
   };
 }
 

@@ -12,13 +12,17 @@ const COLUMNS = [
   'avgHr',
   'restDistanceM',
   'restDurationS',
+  'isEstimated',
 ] as const satisfies (keyof Split)[];
 
-export function listSplits(reader: SqlReader, workoutId: string): Promise<Split[]> {
-  return reader.getAllAsync<Split>(
+type SplitRow = Omit<Split, 'isEstimated'> & { isEstimated: number };
+
+export async function listSplits(reader: SqlReader, workoutId: string): Promise<Split[]> {
+  const rows = await reader.getAllAsync<SplitRow>(
     `SELECT ${joinColumns(COLUMNS)} FROM splits WHERE workoutKey = ${WORKOUT_KEY_BY_ID} ORDER BY "index"`,
     [workoutId],
   );
+  return rows.map((row) => ({ ...row, isEstimated: row.isEstimated === 1 }));
 }
 
 export function upsertSplits(
@@ -26,7 +30,11 @@ export function upsertSplits(
   workoutKey: number,
   splits: readonly Split[],
 ): Promise<void> {
-  const rows = splits.map((split) => ({ ...split, workoutKey }));
+  const rows = splits.map((split) => ({
+    ...split,
+    workoutKey,
+    isEstimated: Number(split.isEstimated),
+  }));
   return replaceRows(transaction, 'splits', ['workoutKey', ...COLUMNS], rows);
 }
 

@@ -71,6 +71,7 @@ export const splitSchema = z.object({
   avgHr: heartRate,
   restDistanceM: measurement,
   restDurationS: measurement,
+  isEstimated: z.boolean(),
 }) satisfies z.ZodType<Split, z.ZodTypeDef, unknown>;
 
 export const strokeSchema = z.object({

@@ -18,7 +18,7 @@ const REST_VALUES = { isRest: true, distanceM: 0, rate: 0, watts: 0, avgHr: null
 
 function convertTotalsToSplit(workout: Workout): Split {
   const { avgPace: pace, avgRate: rate, avgWatts: watts } = workout;
-  return { ...workout, index: 0, pace, rate, watts };
+  return { ...workout, index: 0, pace, rate, watts, isEstimated: false };
 }
 
 /** One lap for each split and one for each rest. A workout without splits is a single split. */

@@ -100,6 +100,15 @@ describe('splits', () => {
     expect(screen.getAllByText('Rest 1:00 · 42 m')).toHaveLength(4);
   });
 
+  test('labels an interval whose result was missed', async () => {
+    const record = buildIntervalsRecord([null, null, null, null]);
+    record.splits[1].isEstimated = true;
+
+    await openSummary(record);
+
+    expect(screen.getByText('Estimated · Rest 1:00 · 42 m')).toBeOnTheScreen();
+  });
+
   test('judges each interval against its own target', async () => {
     await openSummary(buildIntervalsRecord([125, 120, 119.9, null]));
 

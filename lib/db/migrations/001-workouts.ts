@@ -53,6 +53,7 @@ export const WORKOUTS_MIGRATION = `
     avgHr REAL,
     restDistanceM REAL NOT NULL,
     restDurationS REAL NOT NULL,
+    isEstimated INTEGER NOT NULL,
     PRIMARY KEY (workoutKey, "index")
   ) WITHOUT ROWID;
 

@@ -118,6 +118,19 @@ test('completes a distance interval whose result never arrives at the average pa
   expect(splits[0]).toMatchObject({ distanceM: 100, durationS: 24.1 });
 });
 
+test.each([
+  ['the summary determines it', 1, [false, false, false]],
+  ['no summary arrives', null, [true, false, false]],
+])('marks whether a missed interval is estimated when %s', async (_, summaryDelayS, expected) => {
+  const fixture = await rowSentPlan(12, { summaryDelayS });
+
+  await fixture.disconnectFor(58);
+  await advanceSeconds(35);
+
+  const [{ splits }] = await fixture.listRecords();
+  expect(splits.map((split) => split.isEstimated)).toEqual(expected);
+});
+
 test('keeps only what it saw of a time interval whose result never arrives', async () => {
   const fixture = await rowSentPlan(40, { summaryDelayS: null });
 

@@ -4,14 +4,19 @@ import type { Recording } from '@/lib/recording/recording';
 import { buildContinuousSplits } from '@/lib/recording/results/continuousSplits';
 import type { Split } from '@/types/workout';
 
-export function buildIntervalSplit({ statistics, results }: Recording, part: IntervalPart): Split {
+export function buildIntervalSplit(
+  { piece, statistics, results }: Recording,
+  part: IntervalPart,
+): Split {
   const { own, intervalIndex, splitCount } = part;
   const sampled = statistics.getIntervalAverages(intervalIndex);
+  const isWorkOver = intervalIndex < piece.pastIntervals.length || piece.isResting;
   return {
     ...createSplit(own.distanceM, own.durationS, results.mergeAverages(intervalIndex + 1, sampled)),
     index: splitCount - 1,
     restDistanceM: own.restDistanceM,
     restDurationS: Math.round(own.restDurationS),
+    isEstimated: isWorkOver && part.interval.result === 'partial',
   };
 }
 

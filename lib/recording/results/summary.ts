@@ -71,6 +71,9 @@ function fillMissedIntervals(
       filled[index][field] = roundToDecimals(filled[index][field] + weight * amountPerWeight, 1);
     }
   }
+  // With a single unknown, the remainder of the summary is that interval's exact result.
+  const unknownIntervals = filled.filter(({ result }) => result === 'partial');
+  if (unknownIntervals.length === 1) unknownIntervals[0].result = 'calculated';
   return filled;
 }
 

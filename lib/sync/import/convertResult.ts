@@ -43,6 +43,7 @@ function convertSplit(split: LogbookSplit, index: number): Split {
     avgHr: split.heart_rate?.average ?? null,
     restDistanceM: split.rest_distance,
     restDurationS: split.rest_time / 10,
+    isEstimated: false,
   };
 }
 
