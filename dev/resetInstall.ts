@@ -4,7 +4,13 @@ import { DEV_FLAGS, type DevEnvironment } from '@/dev/devEnvironment';
 import { persistentEntries } from '@/dev/storage/persistentEntries';
 
 /** Erases the database, the settings and every stand-in's state, then restarts the app. */
-export async function resetInstall({ runtime, sqlConnection }: DevEnvironment): Promise<void> {
+export async function resetInstall({
+  router,
+  runtime,
+  sqlConnection,
+}: DevEnvironment): Promise<void> {
+  // A browser reloads the current route, and a first run starts from Row Home.
+  router.navigate('/');
   runtime.dispose();
   sqlConnection.store.setState({ isDiskFull: false });
   await runtime.database.runTransaction(async (transaction) => {
