@@ -1,4 +1,4 @@
-export interface ThrottledFunction {
+interface ThrottledFunction {
   (): void;
   cancel(): void;
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { FIGURE_LINE_HEIGHT_EM } from '@/lib/theme/figureMetrics';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
 // iOS clips glyphs below the font's own line height, so margins trim the spare leading instead.
-const LINE_HEIGHT_EM = 1.2;
 const TOP_TRIM_EM = 0.13;
 const BOTTOM_TRIM_EM = 0.07;
 /** A phone rounds the line's height up to whole pixels. */
@@ -25,7 +25,7 @@ export function Figure({ size, className, style, ...props }: FigureProps): React
       style={[
         {
           fontSize: size,
-          lineHeight: size * LINE_HEIGHT_EM,
+          lineHeight: size * FIGURE_LINE_HEIGHT_EM,
           // A smaller nested suffix inherits the line height, which would make the line taller.
           maxHeight: size * LINE_HEIGHT_EM + ROUNDING_ALLOWANCE,
           marginTop: -size * TOP_TRIM_EM,

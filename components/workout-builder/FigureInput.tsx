@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import { TextInput } from '@/components/ui/text-input';
-import { fitFigureSize, measureFigureWidth } from '@/lib/theme/figureMetrics';
+import {
+  FIGURE_LINE_HEIGHT_EM,
+  fitFigureSize,
+  measureFigureWidth,
+} from '@/lib/theme/figureMetrics';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
 const MAX_TEXT_LENGTH = 16;
 const MIN_SIDE = 44;
 /** Room for the caret and for a character that is drawn before the width has followed it. */
 const SPARE_WIDTH = 16;
-const LINE_HEIGHT_EM = 1.2;
 
 interface FigureInputProps extends TextInputProps {
   value: string;
@@ -42,7 +45,7 @@ export function FigureInput({
         includeFontPadding: false,
         textAlign: 'center',
         width: Math.max(MIN_SIDE, measureFigureWidth(value, fontSize) + SPARE_WIDTH),
-        height: Math.max(MIN_SIDE, maxSize * LINE_HEIGHT_EM),
+        height: Math.max(MIN_SIDE, maxSize * FIGURE_LINE_HEIGHT_EM),
       }}
       {...props}
     />

@@ -2,7 +2,7 @@ import BetterSqlite3 from 'better-sqlite3';
 
 import type { SqlConnection, SqlValue } from '@/types/database';
 
-export interface NodeSqlConnection extends SqlConnection {
+interface NodeSqlConnection extends SqlConnection {
   close(): void;
 }
 

@@ -9,6 +9,7 @@ import type { AnalysisInput, BestEffort, EffortStandard } from '@/types/analysis
 import type { PieceTarget } from '@/types/plan';
 import type { Split, Workout } from '@/types/workout';
 import { truncateToInteger, truncateToTenth } from '@/utils/math';
+import { getTargetShare } from '@/utils/pieceTarget';
 
 type Totals = Pick<Workout, 'distanceM' | 'durationS'>;
 
@@ -20,8 +21,8 @@ interface Piece {
   runs: IndexedRun[];
 }
 
-function matchesTarget(totals: Totals, { type, targetValue }: PieceTarget): boolean {
-  return (type === 'distance' ? totals.distanceM : totals.durationS) === targetValue;
+function matchesTarget(totals: Totals, target: PieceTarget): boolean {
+  return getTargetShare(target, totals) === 1;
 }
 
 function isWholePiece({ workout, strokes }: AnalysisInput): boolean {

@@ -4,7 +4,7 @@ import { MAX_STROKE_DISTANCE_M } from '@/lib/analysis/sampleRuns';
 import type { WorkoutRecord } from '@/types/workout';
 
 /** A range of work distance without strokes. That of a rest or a pause is empty. */
-export interface Interruption {
+interface Interruption {
   type: 'gap' | 'pause' | 'rest';
   fromM: number;
   toM: number;

@@ -4,7 +4,7 @@ const TABLET_MIN_SIDE = 600;
 const WIDE_MIN_WIDTH = 720;
 const REGULAR_MIN_WIDTH = 360;
 
-export interface WindowLayout {
+interface WindowLayout {
   width: number;
   height: number;
   isLandscape: boolean;

@@ -8,7 +8,7 @@ const MAX_DRAWN_LEAD_M = 17;
 const MAX_DRAWN_DEFICIT_M = 40;
 
 /** Distances from the camera to the centre of each boat. */
-export interface BoatDepths {
+interface BoatDepths {
   rowerDepthM: number;
   paceBoatDepthM: number;
 }

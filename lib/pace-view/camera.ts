@@ -16,7 +16,7 @@ const TWO_LANE_SHIFT_M = 2;
 /** Metres: `x` to the right of the buoys between the lanes, `y` above the water, `z` ahead of the camera. */
 export type WorldPoint = readonly [x: number, y: number, z: number];
 
-export interface ScreenPoint {
+interface ScreenPoint {
   x: number;
   y: number;
   /** Points a metre at this depth. */

@@ -11,7 +11,7 @@ const CATCH_LEAN_ANGLE = 0.38;
 
 export const OARLOCK: BoatPoint = [1.05, 0.55, -0.15];
 
-export type Skeleton = Record<
+type Skeleton = Record<
   'foot' | 'knee' | 'hip' | 'shoulder' | 'elbow' | 'hand' | 'head' | 'bladeNeck',
   BoatPoint
 > & {

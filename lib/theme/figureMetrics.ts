@@ -1,3 +1,5 @@
+export const FIGURE_LINE_HEIGHT_EM = 1.2;
+
 // Advance widths of the figure font in em. Any other character is measured as a tabular digit.
 const DIGIT_WIDTH_EM = 0.476;
 const CHARACTER_WIDTHS_EM: Record<string, number> = {

@@ -6,6 +6,7 @@ import {
 import type { IntervalStatusPacket, SplitPacket } from '@/types/monitorPackets';
 import type { PieceTarget } from '@/types/plan';
 import { roundToDecimals, truncateToTenth } from '@/utils/math';
+import { getTargetShare } from '@/utils/pieceTarget';
 
 /** A pace of 0:50, well beyond the world record. */
 export const MAX_SPEED_M_PER_S = 10;
@@ -50,7 +51,7 @@ export function createInterval(target: PieceTarget | null, plannedRestS: number)
 /** 1 at the target, and 0 without one. */
 export function getTargetFraction(target: PieceTarget | null, counters: Counters): number {
   if (target === null) return 0;
-  return (target.type === 'time' ? counters.elapsedS : counters.distanceM) / target.targetValue;
+  return getTargetShare(target, { durationS: counters.elapsedS, distanceM: counters.distanceM });
 }
 
 export function hasReachedTarget({ target, durationS, distanceM }: PieceInterval): boolean {

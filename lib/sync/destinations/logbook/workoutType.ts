@@ -1,18 +1,11 @@
-import type { PieceTarget } from '@/types/plan';
-import type { Split, WorkoutRecord } from '@/types/workout';
-
-function hasReachedTarget(
-  { distanceM, durationS }: Pick<Split, 'distanceM' | 'durationS'>,
-  { type, targetValue }: PieceTarget,
-): boolean {
-  return (type === 'distance' ? distanceM : durationS) >= targetValue;
-}
+import type { WorkoutRecord } from '@/types/workout';
+import { getTargetShare } from '@/utils/pieceTarget';
 
 function getIntervalWorkoutType({ workout, splits }: WorkoutRecord): string {
   const [first, ...others] = workout.intervals ?? [];
   const isFixed =
     first !== undefined &&
-    splits.every((split) => hasReachedTarget(split, first)) &&
+    splits.every((split) => getTargetShare(first, split) >= 1) &&
     others.every(
       ({ type, targetValue, restDurationS }) =>
         type === first.type &&
@@ -28,6 +21,6 @@ export function getLogbookWorkoutType(record: WorkoutRecord): string {
   const { type, targetValue } = record.workout;
   if (type === 'intervals') return getIntervalWorkoutType(record);
   if (type === 'justRow' || targetValue === null) return 'JustRow';
-  if (!hasReachedTarget(record.workout, { type, targetValue })) return 'JustRow';
+  if (getTargetShare({ type, targetValue }, record.workout) < 1) return 'JustRow';
   return type === 'distance' ? 'FixedDistanceSplits' : 'FixedTimeSplits';
 }

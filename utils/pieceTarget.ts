@@ -1,0 +1,10 @@
+import type { PieceTarget } from '@/types/plan';
+import type { Workout } from '@/types/workout';
+
+/** The share of `target` that `totals` covers: exactly 1 at the target. */
+export function getTargetShare(
+  { type, targetValue }: PieceTarget,
+  totals: Pick<Workout, 'distanceM' | 'durationS'>,
+): number {
+  return (type === 'distance' ? totals.distanceM : totals.durationS) / targetValue;
+}
