@@ -71,6 +71,7 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
+      curly: ['error', 'multi-line'],
       'no-console': 'error',
       'no-nested-ternary': 'error',
     },

@@ -19,8 +19,9 @@ export function createFakeShareSheet(): FakeShareSheet {
   return {
     store,
     async shareFile(file) {
-      if (store.getState().isFailing)
+      if (store.getState().isFailing) {
         throw new Error(`Failed to write fileName = ${file.fileName}`);
+      }
       store.setState({ lastSharedFile: file });
     },
   };

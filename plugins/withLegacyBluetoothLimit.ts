@@ -6,8 +6,9 @@ const LEGACY_PERMISSIONS = ['android.permission.BLUETOOTH', 'android.permission.
 const withLegacyBluetoothLimit: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
     for (const { $: attributes } of modConfig.modResults.manifest['uses-permission'] ?? []) {
-      if (LEGACY_PERMISSIONS.includes(attributes['android:name']))
+      if (LEGACY_PERMISSIONS.includes(attributes['android:name'])) {
         Object.assign(attributes, { 'android:maxSdkVersion': '30' });
+      }
     }
     return modConfig;
   });

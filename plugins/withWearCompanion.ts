@@ -28,8 +28,9 @@ function writeWearModule(projectRoot: string, moduleDirectory: string): void {
   const resourceDirectory = join(moduleDirectory, 'src/main/res');
   rmSync(moduleDirectory, { recursive: true, force: true });
   cpSync(join(projectRoot, 'targets/wear'), moduleDirectory, { recursive: true });
-  for (const [resourcePath, sourcePath] of Object.entries(SHARED_RESOURCES))
+  for (const [resourcePath, sourcePath] of Object.entries(SHARED_RESOURCES)) {
     cpSync(join(projectRoot, sourcePath), join(resourceDirectory, resourcePath));
+  }
   writeFileSync(join(resourceDirectory, 'values/colors.xml'), createColorResources());
 }
 
@@ -44,8 +45,9 @@ const withWearCompanion: ConfigPlugin = (config) => {
     },
   ]);
   return withSettingsGradle(configWithModule, (modConfig) => {
-    if (!modConfig.modResults.contents.includes(INCLUDE_STATEMENT))
+    if (!modConfig.modResults.contents.includes(INCLUDE_STATEMENT)) {
       modConfig.modResults.contents += `\n${INCLUDE_STATEMENT}\n`;
+    }
     return modConfig;
   });
 };

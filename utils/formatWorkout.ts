@@ -37,9 +37,11 @@ export function formatWorkoutTitle(
   if (type === 'justRow' || targetValue === null) return WORKOUT_TYPE_LABELS.justRow;
 
   const target = formatPieceTarget({ type, targetValue });
-  if (type === 'distance' && distanceM < targetValue)
+  if (type === 'distance' && distanceM < targetValue) {
     return `${formatMeters(distanceM)} of ${target}`;
-  if (type === 'time' && durationS < targetValue)
+  }
+  if (type === 'time' && durationS < targetValue) {
     return `${formatDuration(durationS)} of ${target}`;
+  }
   return target;
 }

@@ -41,7 +41,7 @@ export function MonitorSearch({ onSelect }: MonitorSearchProps): ReactElement {
   const bluetoothProblem = getBluetoothProblem(bluetoothState);
   const startScan = (): void => void connection.startScan();
 
-  if (bluetoothState === null)
+  if (bluetoothState === null) {
     return (
       <ConnectPrompt
         icon={BluetoothSearching}
@@ -52,8 +52,9 @@ export function MonitorSearch({ onSelect }: MonitorSearchProps): ReactElement {
         <Button label="Find my monitor" onPress={startScan} />
       </ConnectPrompt>
     );
+  }
 
-  if (bluetoothProblem !== null)
+  if (bluetoothProblem !== null) {
     return (
       <ConnectPrompt {...bluetoothProblem}>
         {bluetoothState !== 'unsupported' && (
@@ -64,13 +65,16 @@ export function MonitorSearch({ onSelect }: MonitorSearchProps): ReactElement {
         )}
       </ConnectPrompt>
     );
+  }
 
   const hasScanEnded = scanStatus === 'finished' || scanStatus === 'failed';
-  if (monitors.length > 0 || !hasScanEnded)
+  if (monitors.length > 0 || !hasScanEnded) {
     return <NearbyMonitorList monitors={monitors} onSelect={onSelect} onSearch={startScan} />;
+  }
 
-  if (connectedId !== undefined)
+  if (connectedId !== undefined) {
     return <Button variant="outline" label="Search for another monitor" onPress={startScan} />;
+  }
 
   return (
     <ConnectPrompt {...(scanStatus === 'failed' ? SCAN_FAILED : NOTHING_FOUND)}>

@@ -22,8 +22,9 @@ import { joinDetails } from '@/utils/format';
 
 function getProblem({ status, failure, bluetoothState }: MonitorState): ConnectionProblem | null {
   if (status === 'connected') return null;
-  if (failure?.reason === 'unsupportedMachine' && status === 'disconnected')
+  if (failure?.reason === 'unsupportedMachine' && status === 'disconnected') {
     return describeFailure(failure);
+  }
   return getBluetoothProblem(bluetoothState);
 }
 

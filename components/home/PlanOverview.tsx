@@ -12,7 +12,7 @@ import { formatPlanTitle } from '@/utils/formatWorkout';
 
 export function PlanOverview({ plan }: { plan: WorkoutPlan }): ReactElement {
   const isIntervals = plan.type === 'intervals';
-  if (isIntervals && !areIntervalsEqual(plan.intervals))
+  if (isIntervals && !areIntervalsEqual(plan.intervals)) {
     return (
       <View className="gap-3">
         {plan.intervals.map((_, index) => (
@@ -20,6 +20,7 @@ export function PlanOverview({ plan }: { plan: WorkoutPlan }): ReactElement {
         ))}
       </View>
     );
+  }
 
   const { targetPace } = isIntervals ? plan.intervals[0] : plan;
   return (

@@ -30,8 +30,9 @@ export function TransferActions({
     runner.reset();
   }
 
-  if (progress.status === 'running')
+  if (progress.status === 'running') {
     return <Button variant="secondary" label="Cancel" onPress={() => runner.cancel()} />;
+  }
   if (progress.status === 'completed') {
     return (
       <>

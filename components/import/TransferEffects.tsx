@@ -14,14 +14,16 @@ import { showToast } from '@/components/ui/toast';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 
 function showOutcomeToast({ action }: Transfer, progress: TransferProgress): void {
-  if (progress.status === 'completed')
+  if (progress.status === 'completed') {
     showToast({ type: 'success', title: `${action} finished`, message: describeResult(progress) });
-  if (progress.status === 'failed')
+  }
+  if (progress.status === 'failed') {
     showToast({
       type: 'error',
       title: `${action} interrupted`,
       message: 'Resume in Apps & Devices.',
     });
+  }
 }
 
 function useOutcomeToast<Progress extends TransferProgress>(

@@ -15,8 +15,9 @@ export function describeResult({ addedCount }: TransferProgress): string {
 
 export function describeFailure({ errorKind }: TransferProgress, sourceName: string): string {
   if (errorKind === 'reconnect') return `You’re signed out of your ${sourceName}.`;
-  if (errorKind === 'storage')
+  if (errorKind === 'storage') {
     return 'A row couldn’t be saved. Free some space on this device, then resume.';
+  }
   if (errorKind === 'rejected') return `Your ${sourceName} didn’t allow it. Try again later.`;
   return `Your ${sourceName} couldn’t be reached. The rows added so far are saved.`;
 }

@@ -44,8 +44,9 @@ export function PaceChartPage(): ReactElement {
   const currentIndex = isContinued ? intervalEndsM.length - 1 : (workout.interval?.index ?? 0);
 
   const reference = useMemo(() => {
-    if (opponent === null)
+    if (opponent === null) {
       return { targets: listTargets(intervalEndsM, plan, currentIndex, targetPace) };
+    }
     const distanceM = points.at(-1)?.x ?? 0;
     return {
       comparisonPoints: summarizeStrokes(opponent.strokes).series.pace.filter(

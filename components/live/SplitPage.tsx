@@ -20,8 +20,9 @@ import { useLiveWorkout } from '@/components/live/useLiveWorkout';
 export function SplitPage(): ReactElement {
   const workout = useLiveWorkout();
   const { isLandscape } = useLiveLayout();
-  if (workout.phase === 'resting' && workout.interval !== null)
+  if (workout.phase === 'resting' && workout.interval !== null) {
     return <RestPage interval={workout.interval} />;
+  }
 
   // After a dropout the column stays, so that its neighbours do not move.
   const hasHeartRate = workout.hr !== null || workout.maxHr !== null;

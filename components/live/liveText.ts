@@ -29,10 +29,12 @@ export function formatLiveStatus({ phase, piece, interval }: LiveWorkout): strin
   const restRemainingS = interval?.restRemainingS ?? null;
   if (phase === 'waiting') return 'Ready';
   if (phase === 'finished') return 'Finished';
-  if (phase === 'resting')
+  if (phase === 'resting') {
     return restRemainingS === null ? 'Rest' : `Rest ${formatCountdown(restRemainingS)}`;
-  if (piece.target !== null)
+  }
+  if (piece.target !== null) {
     return `${formatPieceTarget(getRemainingTarget(piece, piece.target))} to go`;
+  }
   return phase === 'paused' ? 'Paused' : formatDuration(piece.elapsedS);
 }
 

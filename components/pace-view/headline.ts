@@ -29,8 +29,9 @@ export function getHeadline(
       ? { text: 'Rest', suffix: '', color: 'accent' }
       : { text: formatCountdown(remainingS), suffix: 'rest', color: 'accent' };
   }
-  if (paceBoat === null)
+  if (paceBoat === null) {
     return phase === 'finished' ? { text: 'Finished', suffix: '', color: 'foreground' } : null;
+  }
   if (phase === 'waiting') return { text: 'Ready', suffix: 'row to start', color: 'foreground' };
   return getGapHeadline(getLeadM(piece.distanceM, paceBoat));
 }

@@ -21,8 +21,9 @@ export function PlanPrice({
   const { fontScale } = useWindowDimensions();
   const { isNarrow } = useWindowLayout();
   const size = FIGURE_SIZES[isNarrow || hasLongPrices ? 'compact' : 'regular'];
-  if (!hasLongPrices && fontScale <= 1)
+  if (!hasLongPrices && fontScale <= 1) {
     return <Figure size={size}>{`${displayPrice} / ${period}`}</Figure>;
+  }
 
   // A Figure ignores the font scale, so a price that has room is scaled here.
   const scale = hasLongPrices ? 1 : Math.min(fontScale, MAX_FIGURE_SCALE);

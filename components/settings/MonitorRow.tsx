@@ -19,10 +19,11 @@ export function MonitorRow(): ReactElement {
   };
 
   if (name === undefined) return <ListRow {...rowProps} subtitle="Connect your PM5" />;
-  if (isNarrow)
+  if (isNarrow) {
     return (
       <ListRow {...rowProps} subtitle={`${name}\n${isConnected ? 'Connected' : 'Not connected'}`} />
     );
+  }
   return (
     <ListRow {...rowProps} subtitle={name}>
       <MonitorStatusBadge />

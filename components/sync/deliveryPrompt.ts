@@ -10,8 +10,9 @@ interface DeliveryPrompt {
 
 function explainFailure({ state, errorKind, userMessage, nextTryAt, operation }: SyncJob): string {
   const subject = operation === 'update' ? 'Your latest change' : 'This row';
-  if (state === 'pending')
+  if (state === 'pending') {
     return `${subject} didn’t get through. Trying again at ${format(nextTryAt, 'HH:mm')}.`;
+  }
   if (userMessage !== null) return userMessage;
   return errorKind === 'rejected'
     ? `${subject} wasn’t accepted.`

@@ -29,8 +29,9 @@ function describeWatch(
 ): string {
   if (reading !== null) return `Streaming · ${reading.bpm} bpm`;
   if (availability === null) return 'Looking for your watch…';
-  if (availability === 'ready')
+  if (availability === 'ready') {
     return 'Ready · Starts when you row\nFirst time? Tap Start on the watch';
+  }
   return WATCH_TEXT[platform][availability];
 }
 

@@ -21,7 +21,8 @@ export const WorkoutSenderContext = createContext<WorkoutSender | null>(null);
 
 export function useWorkoutSender(): WorkoutSender {
   const sender = useContext(WorkoutSenderContext);
-  if (sender === null)
+  if (sender === null) {
     throw new Error('useWorkoutSender requires an ancestor WorkoutSenderProvider');
+  }
   return sender;
 }

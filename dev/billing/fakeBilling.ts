@@ -74,10 +74,12 @@ export function createFakeBilling(
     async purchase(productId) {
       const { subscription, purchaseResult } = await requestState();
       const period = getBillingPeriod(productId);
-      if (period === undefined || purchaseResult === 'refused')
+      if (period === undefined || purchaseResult === 'refused') {
         throw new Error(`Purchase refused: productId = ${productId}`);
-      if (purchaseResult === 'purchased')
+      }
+      if (purchaseResult === 'purchased') {
         store.setState({ period, subscription: subscription === 'none' ? 'trial' : 'active' });
+      }
       return purchaseResult;
     },
     async restore() {

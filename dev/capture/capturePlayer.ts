@@ -50,11 +50,12 @@ export function createCapturePlayer(events: readonly CaptureEvent[]): CapturePla
         pendingConnect?.resolve();
         await wait(0);
       }
-      if (event.direction === 'notify')
+      if (event.direction === 'notify') {
         notifications.emit({
           uuid: getMonitorUuid(event.characteristic),
           bytes: decodeHex(event.hex),
         });
+      }
     }
     dropLink();
   };
@@ -71,8 +72,9 @@ export function createCapturePlayer(events: readonly CaptureEvent[]): CapturePla
       return () => undefined;
     },
     async connect() {
-      if (!isInRange)
+      if (!isInRange) {
         await new Promise<void>((resolve, reject) => (pendingConnect = { resolve, reject }));
+      }
       return connection;
     },
     disconnect: async () => pendingConnect?.reject(new Error('The connection was cancelled')),

@@ -26,8 +26,9 @@ export function createDriveErrorResponse(status: number, reason: string): FakeRe
 }
 
 function listFiles(cloud: FakeCloud, parameters: URLSearchParams): FakeResponse {
-  if (parameters.get('spaces') !== 'appDataFolder')
+  if (parameters.get('spaces') !== 'appDataFolder') {
     return createDriveErrorResponse(403, 'insufficientScopes');
+  }
   const query = parameters.get('q');
   const queriedName = query?.match(NAME_QUERY_PATTERN)?.[1].replace(/\\(.)/g, '$1');
   const pageSize = Number(parameters.get('pageSize') ?? DEFAULT_PAGE_SIZE);
@@ -61,8 +62,9 @@ function createFile(cloud: FakeCloud, request: FakeRequest, id: string): FakeRes
   if (parts.length !== 2) return createDriveErrorResponse(400, 'badContent');
   const metadata = metadataSchema.safeParse(parseJson(parts[0].text)).data;
   if (metadata === undefined) return createDriveErrorResponse(400, 'parseError');
-  if (metadata.parents[0] !== 'appDataFolder')
+  if (metadata.parents[0] !== 'appDataFolder') {
     return createDriveErrorResponse(403, 'insufficientFilePermissions');
+  }
   cloud.putFile({ id, name: metadata.name, content: parts[1].text });
   return { status: 200, body: { id, name: metadata.name } };
 }
@@ -103,17 +105,20 @@ export function createFakeDriveApi(cloud: FakeCloud, account: FakeGoogleAccount)
       const [path, uploadPrefix, fileId] = request.url.pathname.match(PATH_PATTERN) ?? [];
       const isUpload = uploadPrefix !== undefined;
       if (path === undefined) return createDriveErrorResponse(404, 'notFound');
-      if (!account.isValidToken(getBearerToken(request)))
+      if (!account.isValidToken(getBearerToken(request))) {
         return createDriveErrorResponse(401, 'authError');
+      }
       if (fault === 'hang') return new Promise(() => undefined);
       if (fault === 'fail') return createDriveErrorResponse(403, 'userRateLimitExceeded');
-      if (fault === 'full' && isUpload)
+      if (fault === 'full' && isUpload) {
         return createDriveErrorResponse(403, 'storageQuotaExceeded');
+      }
 
       if (fileId !== undefined) return handleFileRequest(cloud, request, fileId, isUpload);
       if (request.method === 'GET' && !isUpload) return listFiles(cloud, request.url.searchParams);
-      if (request.method !== 'POST' || !isUpload)
+      if (request.method !== 'POST' || !isUpload) {
         return createDriveErrorResponse(400, 'badRequest');
+      }
       createCount += 1;
       return createFile(cloud, request, `drive-file-${createCount}`);
     },

@@ -44,8 +44,9 @@ export function createFakeHealthConnect(controls = createHealthControls()): Fake
     getSdkStatus: async () => SDK_STATUS_BY_AVAILABILITY[controls.getState().availability],
 
     async initialize() {
-      if (controls.getState().availability !== 'available')
+      if (controls.getState().availability !== 'available') {
         throw createCodedError('SERVICE_UNAVAILABLE');
+      }
       isInitialized = true;
     },
 
@@ -67,8 +68,9 @@ export function createFakeHealthConnect(controls = createHealthControls()): Fake
     async insertRecords(records) {
       const typeCount = new Set(records.map((record) => record.recordType)).size;
       if (typeCount !== 1) throw new Error(`Expected records of 1 type, received ${typeCount}`);
-      if (!getGrants()[`write:${records[0].recordType}`])
+      if (!getGrants()[`write:${records[0].recordType}`]) {
         throw createCodedError('PERMISSION_ERROR');
+      }
       if (!records.every(isValidRecord)) throw createCodedError('ARGUMENT_VALIDATION_ERROR');
       return runFaultyWrite(controls, createCodedError('IO_EXCEPTION'), () =>
         records.map(storeRecord),

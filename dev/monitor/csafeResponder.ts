@@ -90,8 +90,9 @@ export function createCsafeResponder(
       return;
     }
     sendResponse('ok', acknowledgement);
-    if (screenValue === SCREEN_PREPARE_TO_ROW && workoutHandling === 'load')
+    if (screenValue === SCREEN_PREPARE_TO_ROW && workoutHandling === 'load') {
       firmware.receiveProgram(program);
+    }
   }
 
   return createRequestReader((contents) => {
@@ -102,8 +103,8 @@ export function createCsafeResponder(
     const [wrapper] = splitCommands(contents);
     const commands = splitCommands(wrapper.data);
     if (wrapper.id === CONFIGURATION_WRAPPER && commands.length > 0) runConfiguration(commands);
-    else if (wrapper.id === DATA_WRAPPER && commands[0]?.id === GET_FORCE_SAMPLES)
+    else if (wrapper.id === DATA_WRAPPER && commands[0]?.id === GET_FORCE_SAMPLES) {
       sendForceSamples(commands[0].data[0]);
-    else sendResponse('ok');
+    } else sendResponse('ok');
   });
 }

@@ -60,8 +60,9 @@ export function openSimulatedLink(
     characteristicUuids: ids.map(expandUuid),
     async read(uuid) {
       assertOpen();
-      if (uuid !== expandUuid('0016') || !ids.includes('0016'))
+      if (uuid !== expandUuid('0016') || !ids.includes('0016')) {
         throw new Error(`Characteristic ${uuid} is not readable`);
+      }
       return Uint8Array.of(MACHINE_TYPE_CODES[controls.getState().machineType]);
     },
     async write(uuid, bytes) {
@@ -69,8 +70,9 @@ export function openSimulatedLink(
       const isCommand = uuid === expandUuid('0021') && bytes.length <= MAX_PACKET_LENGTH;
       const isSampleRate = uuid === expandUuid('0034') && bytes.length === 1;
       if (isCommand) monitor.writeCsafe(bytes);
-      else if (!isSampleRate)
+      else if (!isSampleRate) {
         throw new Error(`Characteristic ${uuid} rejected ${bytes.length} bytes`);
+      }
     },
     subscribe(uuid, listener) {
       const emitter = emittersById.get(ids.find((id) => expandUuid(id) === uuid) ?? '');

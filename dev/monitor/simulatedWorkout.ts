@@ -134,7 +134,8 @@ export class SimulatedWorkout {
     const { phase, displayed, split } = this.counters;
     this.previousRecoveryTimeS = 0;
     // In a rest, the elapsed time jumps back when the flywheel stops.
-    if (phase === 'rest')
+    if (phase === 'rest') {
       displayed.durationS = Math.max(split.durationS, displayed.durationS - COASTING_DURATION_S);
+    }
   }
 }

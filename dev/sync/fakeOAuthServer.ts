@@ -78,8 +78,9 @@ export function createFakeOAuthServer(
     },
 
     issueTokens(form) {
-      if (form.get('client_id') !== clientId || form.get('client_secret') !== clientSecret)
+      if (form.get('client_id') !== clientId || form.get('client_secret') !== clientSecret) {
         return 'invalidClient';
+      }
       const userId =
         form.get('grant_type') === 'refresh_token' ? redeemRefreshToken(form) : redeemCode(form);
       if (userId === undefined) return 'invalidGrant';

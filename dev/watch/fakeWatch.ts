@@ -49,14 +49,16 @@ export function createFakeWatch(getEffort: () => number): FakeWatch {
     sensor.advance(SAMPLE_INTERVAL_MS / 1000, getEffort(), true);
     const now = Date.now();
     sendToPhone({ type: 'ping' });
-    if (sensor.reportedHr !== null)
+    if (sensor.reportedHr !== null) {
       sendToPhone({ type: 'heartRate', bpm: sensor.reportedHr, sampledAt: now, sentAt: now });
+    }
     if (now >= stopAt) store.setState({ isRunning: false });
   }
 
   store.subscribe((state, previousState) => {
-    if (state.availability !== previousState.availability)
+    if (state.availability !== previousState.availability) {
       events.emit({ type: 'availabilityChanged' });
+    }
     if (state.isRunning === previousState.isRunning) return;
     clearInterval(sampleTimer);
     if (!state.isRunning) return;

@@ -75,8 +75,9 @@ function findBestEffort(pieces: readonly Piece[], standard: EffortStandard): Bes
     const value = isDistance ? truncateToTenth(exactValue) : truncateToInteger(exactValue);
     if (value <= 0) return;
     const effort = { key: standard.key, value, scope };
-    if (bestEffort === null || getEffortSpeed(effort) > getEffortSpeed(bestEffort))
+    if (bestEffort === null || getEffortSpeed(effort) > getEffortSpeed(bestEffort)) {
       bestEffort = effort;
+    }
   }
 
   for (const { scope, result, runs } of pieces) {

@@ -60,8 +60,9 @@ function createSummarizer(strokes: readonly Stroke[]): () => StrokeSummary {
         getStrokePoints(strokes, index, metric).forEach((point) => series[metric].addPoint(point));
       }
     }
-    for (const stroke of strokes.slice(seenCount))
+    for (const stroke of strokes.slice(seenCount)) {
       intervalEndsM[stroke.intervalIndex] = stroke.distanceM;
+    }
     addStrokesToHistogram(heartRateHistogram, strokes, seenCount);
     seenCount = strokes.length;
   }

@@ -35,8 +35,9 @@ function searchBlock(
       const fraction = (end - axis[endIndex]) / (start - axis[startIndex - 1]);
       const increaseS =
         lagsS[endIndex] - startLagS + fraction * (startLagS - lagsS[startIndex - 1]);
-      if (increaseS < minIncreaseS && !gapEndTimesS.has(timesS[startIndex]))
+      if (increaseS < minIncreaseS && !gapEndTimesS.has(timesS[startIndex])) {
         minIncreaseS = increaseS;
+      }
       if (endIndex === lastIndex) return minIncreaseS;
       endIndex += 1;
     }
@@ -46,8 +47,9 @@ function searchBlock(
     const endLagS = lagsS[endIndex];
     const fraction = (afterEnd - end) / (afterEnd - axis[endIndex - 1]);
     const increaseS = endLagS - startLagS - fraction * (endLagS - lagsS[endIndex - 1]);
-    if (increaseS < minIncreaseS && (fraction === 0 || !gapEndTimesS.has(timesS[endIndex])))
+    if (increaseS < minIncreaseS && (fraction === 0 || !gapEndTimesS.has(timesS[endIndex]))) {
       minIncreaseS = increaseS;
+    }
   }
   return minIncreaseS;
 }

@@ -49,8 +49,9 @@ export function createBackgroundController({
     if (recorderStatus === 'recording' || isConnected(monitorStore.getState())) {
       // A refused start is repeated when the app returns to the foreground.
       backgroundRunner.startRecordingService().catch(backgroundRunner.showReopenNotification);
-      if (recorderStatus !== 'recording')
+      if (recorderStatus !== 'recording') {
         stopTimer = setTimeout(handleIdleTimeout, IDLE_TIMEOUTS_MS[recorderStatus]);
+      }
     } else if (lifecycle.isForeground()) {
       backgroundRunner.stopRecordingService();
     } else {

@@ -39,8 +39,9 @@ export function createPlayBilling(play: PlayModule, settingsStorage: SettingsSto
   // Google Play refunds a purchase left unacknowledged for three days, so each query retries.
   function acknowledgePurchases(purchases: readonly PlayPurchase[]): void {
     for (const { state, isAcknowledged, purchaseToken } of purchases) {
-      if (state === 'purchased' && !isAcknowledged)
+      if (state === 'purchased' && !isAcknowledged) {
         play.acknowledgePurchase(purchaseToken).catch(() => undefined);
+      }
     }
   }
 
@@ -71,10 +72,12 @@ export function createPlayBilling(play: PlayModule, settingsStorage: SettingsSto
 
       const { responseCode, purchases } = await play.purchase(productId, offer.offerToken);
       if (responseCode === RESPONSE_CODES.userCanceled) return 'cancelled';
-      if (responseCode === RESPONSE_CODES.itemAlreadyOwned)
+      if (responseCode === RESPONSE_CODES.itemAlreadyOwned) {
         return getPurchaseOutcome(await queryPurchases());
-      if (responseCode !== RESPONSE_CODES.ok)
+      }
+      if (responseCode !== RESPONSE_CODES.ok) {
         throw new Error(`Purchase failed with responseCode = ${responseCode}`);
+      }
 
       acknowledgePurchases(purchases);
       const trial = getOfferTrial(offer);

@@ -20,8 +20,9 @@ export async function openBluetoothConnection(
 
   function getCharacteristic(uuid: string): Characteristic {
     const characteristic = characteristicsByUuid.get(uuid);
-    if (characteristic === undefined)
+    if (characteristic === undefined) {
       throw new Error(`No characteristic with uuid = ${uuid} on deviceId = ${deviceId}`);
+    }
     return characteristic;
   }
 

@@ -27,8 +27,9 @@ export async function hasRuntimePermissions(): Promise<boolean> {
 }
 
 export async function requestRuntimePermissions(): Promise<void> {
-  if (!(await hasRuntimePermissions()))
+  if (!(await hasRuntimePermissions())) {
     await PermissionsAndroid.requestMultiple(getRuntimePermissions());
+  }
 }
 
 /** iOS lets an app open only its own page of the settings. */

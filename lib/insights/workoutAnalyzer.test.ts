@@ -55,8 +55,9 @@ test('applies an amendment that is requested while its workout is being analysed
   const { getAllAsync } = connection;
   let amendment;
   connection.getAllAsync = (sql, parameters) => {
-    if (sql.includes('FROM strokes'))
+    if (sql.includes('FROM strokes')) {
       amendment ??= workoutWriter.amendWorkout(buildAmendment({ durationS: 480.4 }));
+    }
     return getAllAsync(sql, parameters);
   };
 

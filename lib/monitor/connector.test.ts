@@ -17,11 +17,12 @@ describe('reconnection', () => {
   test('needs no timer after attempts that each expire in 30 s', async () => {
     const { bluetooth, getState } = await createConnectedFixture();
     const connect = jest.spyOn(bluetooth, 'connect');
-    for (let attemptIndex = 0; attemptIndex < 6; attemptIndex += 1)
+    for (let attemptIndex = 0; attemptIndex < 6; attemptIndex += 1) {
       connect.mockImplementationOnce(async () => {
         jest.setSystemTime(Date.now() + 30_000);
         throw new Error('GATT status 133');
       });
+    }
 
     bluetooth.dropLinks();
     await flushPromises();

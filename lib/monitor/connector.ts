@@ -93,8 +93,9 @@ export class Connector {
   private startSessionIfPoweredOn(monitor: MonitorIdentity): void {
     const { bluetoothState } = this.dependencies.store.getState();
     // Location is needed only to scan.
-    if (bluetoothState === 'poweredOn' || bluetoothState === 'locationOff')
+    if (bluetoothState === 'poweredOn' || bluetoothState === 'locationOff') {
       this.startSession(monitor);
+    }
   }
 
   private startSession(monitor: MonitorIdentity): void {
@@ -109,8 +110,9 @@ export class Connector {
       onPacket: emit,
       onFailure: () => this.handleSessionFailure(monitor),
       onUnsupportedMachine: (machine) => {
-        if (monitor.id === this.dependencies.settings.getState().lastMonitorId)
+        if (monitor.id === this.dependencies.settings.getState().lastMonitorId) {
           this.forgetMonitor();
+        }
         this.reportFailure({ reason: 'unsupportedMachine', monitor, machine });
       },
     });
@@ -139,9 +141,9 @@ export class Connector {
     const wasConnected = this.commands !== null;
     this.closeSession();
     if (wasConnected) this.reconnect();
-    else if (this.request === null)
+    else if (this.request === null) {
       this.dependencies.retryScheduler.scheduleRetry(() => this.startSessionIfPoweredOn(monitor));
-    else if (this.request.attemptCount < MAX_REQUEST_ATTEMPT_COUNT) this.startSession(monitor);
+    } else if (this.request.attemptCount < MAX_REQUEST_ATTEMPT_COUNT) this.startSession(monitor);
     else this.reportFailure({ reason: 'unreachable', monitor });
   }
 

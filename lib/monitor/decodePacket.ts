@@ -140,8 +140,9 @@ export function decodePacket(characteristicId: string, bytes: Uint8Array): Monit
 
   const packet = layout.decode((offset, byteCount) => {
     let value = 0;
-    for (let index = byteCount - 1; index >= 0; index -= 1)
+    for (let index = byteCount - 1; index >= 0; index -= 1) {
       value = value * 256 + bytes[offset + index];
+    }
     return value;
   }, bytes.length);
   // An undefined workout state would end the workout in progress.

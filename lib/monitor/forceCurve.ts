@@ -10,8 +10,9 @@ export function convertToNewtons(forceLbf: number): number {
 /** Converts 16-bit little-endian samples in pounds-force to whole newtons. */
 export function decodeForceSamples(bytes: ArrayLike<number>): number[] {
   const forcesN: number[] = [];
-  for (let offset = 0; offset + 1 < bytes.length; offset += BYTES_PER_SAMPLE)
+  for (let offset = 0; offset + 1 < bytes.length; offset += BYTES_PER_SAMPLE) {
     forcesN.push(convertToNewtons(bytes[offset] + bytes[offset + 1] * 256));
+  }
   return forcesN;
 }
 

@@ -46,8 +46,9 @@ export function createMonitorConnection({
 
   function emit(event: MonitorEvent): void {
     const { dragFactor, strapHr } = store.getState();
-    if (event.kind === 'status' && event.dragFactor !== null && event.dragFactor !== dragFactor)
+    if (event.kind === 'status' && event.dragFactor !== null && event.dragFactor !== dragFactor) {
       store.setState({ dragFactor: event.dragFactor });
+    }
     if (event.kind === 'paceStatus' && event.hr !== strapHr) store.setState({ strapHr: event.hr });
     events.emit(event);
   }

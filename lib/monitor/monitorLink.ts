@@ -97,8 +97,9 @@ export function openMonitorLink({
     ),
   ];
   // Another app may have changed the rate. Any rate records correctly, so a failure is ignored.
-  if (hasCharacteristic(connection, IDS.sampleRate))
+  if (hasCharacteristic(connection, IDS.sampleRate)) {
     writeBytes(IDS.sampleRate, Uint8Array.of(SAMPLE_EVERY_500_MS)).catch(() => undefined);
+  }
 
   return {
     signal,

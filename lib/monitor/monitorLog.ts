@@ -57,8 +57,9 @@ export function createMonitorLog(capacity = DEFAULT_CAPACITY): MonitorLog {
     if (entries.length === 0) return '';
     const orderedEntries = entries.slice(nextIndex).concat(entries.slice(0, nextIndex));
     const [oldest] = orderedEntries;
-    if (oldest.event.direction !== 'connect')
+    if (oldest.event.direction !== 'connect') {
       orderedEntries.unshift({ timeMs: oldest.timeMs, event: { direction: 'connect' } });
+    }
     return orderedEntries
       .map((entry) => convertToCaptureEvent(entry.event, entry.timeMs - oldest.timeMs))
       .map((captureEvent) => `${JSON.stringify(captureEvent)}\n`)

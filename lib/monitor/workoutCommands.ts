@@ -62,8 +62,9 @@ export function createWorkoutCommands(link: MonitorLink): WorkoutCommands {
       if (link.signal.aborted) throw error;
       // A monitor that acknowledged and ignored terminate obeys it after GoIdle, which itself
       // often gets no response.
-      if (error instanceof MonitorCommandError && error.reason === 'refused')
+      if (error instanceof MonitorCommandError && error.reason === 'refused') {
         await link.sendRequest(GO_IDLE_REQUEST).catch(() => undefined);
+      }
       await sendTerminate();
     }
   }
@@ -72,11 +73,16 @@ export function createWorkoutCommands(link: MonitorLink): WorkoutCommands {
     if (!isReady()) await waitForStatus(isReady, READY_TIMEOUT_MS);
     for (const { contents, commandIds } of createWorkoutRequests(plan, getDefaultSplitLength)) {
       const response = await link.sendRequest(contents);
-      if (!response.isAccepted || response.isOffline || response.data.join() !== commandIds.join())
+      if (
+        !response.isAccepted ||
+        response.isOffline ||
+        response.data.join() !== commandIds.join()
+      ) {
         throw new MonitorCommandError(
           'refused',
           `Expected commandIds = [${commandIds}], received response = ${JSON.stringify(response)}`,
         );
+      }
     }
     await waitForStatus((status) => isPlanLoaded(status, plan));
   }

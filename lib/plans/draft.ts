@@ -83,8 +83,9 @@ export function applyPlanToDraft(draft: PlanDraft, plan: WorkoutPlan): PlanDraft
   }
 
   const { type, intervals } = plan;
-  if (!areIntervalsEqual(intervals))
+  if (!areIntervalsEqual(intervals)) {
     return { ...draft, type, isMixed: true, mixedIntervals: intervals };
+  }
   return {
     ...draft,
     type,

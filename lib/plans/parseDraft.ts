@@ -23,8 +23,9 @@ export function parseIntervalDraft(
   const targetValue = INTERVAL_FIELDS[draft.type].parse(draft[draft.type]).value;
   const restDurationS = REST_FIELD.parse(draft.rest).value;
   const targetPace = parsePaceDraft(pace);
-  if (targetValue === undefined || restDurationS === undefined || targetPace === undefined)
+  if (targetValue === undefined || restDurationS === undefined || targetPace === undefined) {
     return undefined;
+  }
   return { type: draft.type, targetValue, restDurationS, targetPace };
 }
 

@@ -29,8 +29,9 @@ test('saves at once from the last status', async () => {
 
 test('amends the totals from a summary that arrives 4 s later', async () => {
   const fixture = await rowAndTerminate();
-  for (let count = 0; count < 7; count += 1)
+  for (let count = 0; count < 7; count += 1) {
     await fixture.sendSample({ workoutState: WorkoutState.Waiting, elapsedS: 0, distanceM: 0 });
+  }
 
   await fixture.sendPacket('summary', SUMMARY);
   await fixture.sendPacket('summaryDetails', { splitCount: 1, calories: 8 });

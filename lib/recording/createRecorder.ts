@@ -110,8 +110,9 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
     live.publish();
   }
 
-  for (const record of await listRecoveredRecords(database))
+  for (const record of await listRecoveredRecords(database)) {
     queue.addWrite({ operation: 'save', record, checkpointUpdate: null });
+  }
   await queue.runWrites();
   const unsubscribes = [monitor.subscribe(feed.addEvent), lifecycle.subscribe(checkTimeouts)];
 

@@ -105,8 +105,9 @@ export class Recording {
   addPacket(packet: EventPacket): void {
     if (isStrokeData(packet)) return this.addStrokeData(packet);
     this.results.addPacket(packet, this.piece);
-    if (packet.kind === 'split')
+    if (packet.kind === 'split') {
       this.setPiece(applySplitPacket(this.piece, packet), packet.splitNumber - 1);
+    }
   }
 
   /** For packets that are known to belong to the current interval. */
@@ -118,9 +119,9 @@ export class Recording {
     const isFarFromSample =
       packet.kind === 'stroke' &&
       Math.abs(packet.distanceM - this.piece.counters.distanceM) > MAX_SAMPLE_STEP.distanceM;
-    if (isFarFromSample || this.strokeBuffer.strokes.length > 0)
+    if (isFarFromSample || this.strokeBuffer.strokes.length > 0) {
       this.strokeBuffer.addPacket(packet);
-    else this.appendStrokeData([packet]);
+    } else this.appendStrokeData([packet]);
   }
 
   private placeBufferedStrokes({ pastIntervals, counters }: Piece): void {
@@ -130,15 +131,17 @@ export class Recording {
     // A stroke behind the previous sample follows a reset that no sample has shown yet.
     const isPlaceable = (stroke: Counters): boolean =>
       isNewInterval || stroke.distanceM >= counters.distanceM;
-    if (strokeBuffer.strokes.some(({ stroke }) => isPlaceable(stroke)))
+    if (strokeBuffer.strokes.some(({ stroke }) => isPlaceable(stroke))) {
       this.appendStrokeData(strokeBuffer.takePackets(sample.status, isPlaceable));
+    }
   }
 
   private setPiece(piece: Piece, firstChangedIndex: number): void {
     const { pastIntervals, current } = this.piece;
     this.remainder = getRemainder(piece, this.savedPiece, this.remainder);
-    if (piece.pastIntervals !== pastIntervals || piece.current.result !== current.result)
+    if (piece.pastIntervals !== pastIntervals || piece.current.result !== current.result) {
       this.strokeLog.updatePositions(this.remainder, firstChangedIndex);
+    }
   }
 
   private measureSample(previousIntervalIndex: number): void {

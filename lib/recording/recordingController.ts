@@ -53,8 +53,9 @@ export class RecordingController {
 
     if (this.writer === null && this.amendment === null) this.detectStart(sample);
     // A stopped piece that the monitor has ended is complete in its amended workout.
-    else if (this.amendment?.isAwaitingEnd === false)
+    else if (this.amendment?.isAwaitingEnd === false) {
       this.startDetector.removeCheckpoint(sample.monitorId);
+    }
     this.flushIfDue();
   }
 
@@ -86,8 +87,9 @@ export class RecordingController {
     this.writer = null;
     const checkpoint = writer.save(cause, isPieceOver);
     if (checkpoint !== null) this.startDetector.addCheckpoint(checkpoint);
-    if (this.isConnected && (cause === 'monitor' || cause === 'stop'))
+    if (this.isConnected && (cause === 'monitor' || cause === 'stop')) {
       this.amendment = new Amendment(writer, cause, this.options.clock.getTimeMs());
+    }
     this.options.onEnd(writer.recording, writer.isKept);
   }
 

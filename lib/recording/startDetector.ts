@@ -87,8 +87,9 @@ export class StartDetector {
 
     const { checkpoint } = open;
     const { goal } = checkpoint;
-    if (sample.isAfterSilence && intervalIndex > open.piece.pastIntervals.length)
+    if (sample.isAfterSilence && intervalIndex > open.piece.pastIntervals.length) {
       this.strokeBuffer.clear();
+    }
     open.piece = advancePiece(open.piece, sample, intervalIndex, getPlannedIntervals(goal));
     if (!this.hasUnsavedRowing(open, sample)) {
       if (!isActiveState(status.workoutState)) this.removeCheckpoint(monitorId);

@@ -61,8 +61,9 @@ async function runRestore(
   observer: RestoreObserver,
 ): Promise<void> {
   const connection = await findConnection(database, 'cloud');
-  if (!connection?.connectedAt)
+  if (!connection?.connectedAt) {
     throw new SyncError('reconnect', 'Destination cloud is not connected');
+  }
   const readHeartRate = createHeartRateReader(healthStore);
   const context = { database, workoutWriter, readHeartRate, cloudAccountId: connection.accountId };
   await restoreFiles(cloudFileStore.getDirectory(connection.accountId), context, observer);

@@ -47,8 +47,9 @@ async function findKnownOutcome(
 ): Promise<FileOutcome | null> {
   const { database } = context;
   const workout = await findWorkout(database, workoutId);
-  if (workout === null)
+  if (workout === null) {
     return (await findDeletedWorkout(database, workoutId)) ? DELETED_OUTCOME : null;
+  }
 
   // Another phone wrote the backup of a workout that this one imported, and a deletion must remove it.
   await database.runTransaction((transaction) =>

@@ -60,8 +60,9 @@ async function isDeleted(
   reader: SqlReader,
   { key, logbookCopy }: IncomingWorkout,
 ): Promise<boolean> {
-  if (logbookCopy && (await findDeletedWorkoutByResultId(reader, logbookCopy.remoteId)))
+  if (logbookCopy && (await findDeletedWorkoutByResultId(reader, logbookCopy.remoteId))) {
     return true;
+  }
   const candidates = await listDeletedWorkoutsByEnd(reader, ...getSearchRange(key));
   return candidates.some((candidate) => isSameWorkout(key, getMatchKey(candidate)));
 }

@@ -59,8 +59,9 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
   ): Promise<void> {
     await database.runTransaction(async (transaction) => {
       const connection = await findConnection(transaction, destinationId);
-      if (connection !== null && connection.connectedAt !== null)
+      if (connection !== null && connection.connectedAt !== null) {
         await write(transaction, connection);
+      }
     });
     handleCommit();
   }

@@ -34,16 +34,18 @@ function checkAutolinking(projectCopy: string): void {
       ['resolve', '--json', '--platform', platform],
       projectCopy,
     );
-    for (const className of classNames)
+    for (const className of classNames) {
       runCheck(`${platform} links ${className}`, () => assert(json.includes(`"${className}"`)));
+    }
   }
 }
 
 /** Runs in a copy, because prebuild edits package.json and overwrites ios/ and android/. */
 export function checkPrebuild(): void {
   withTemporaryDirectory((projectCopy) => {
-    for (const path of PREBUILD_INPUTS)
+    for (const path of PREBUILD_INPUTS) {
       cpSync(join(PROJECT_ROOT, path), join(projectCopy, path), { recursive: true });
+    }
     symlinkSync(join(PROJECT_ROOT, 'node_modules'), join(projectCopy, 'node_modules'), 'junction');
     runExpoTool('cli', ['prebuild', '--no-install'], projectCopy);
 

@@ -49,8 +49,9 @@ export function checkSharedNames(): void {
     runCheck(`${directories.join(', ')} use the same names`, () => {
       for (const directory of directories) {
         const text = readSources(directory);
-        for (const name of names)
+        for (const name of names) {
           assert(new RegExp(`\\b${name}\\b`).test(text), `Expected ${directory} to use ${name}`);
+        }
       }
     });
   }

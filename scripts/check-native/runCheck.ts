@@ -15,6 +15,7 @@ export function runCheck(description: string, assertResult: () => void): void {
 /** Ignores whitespace between XML elements. */
 export function assertFileIncludes(path: string, ...expectedTexts: string[]): void {
   const text = readFileSync(path, 'utf8').replace(/>\s+</g, '><');
-  for (const expectedText of expectedTexts)
+  for (const expectedText of expectedTexts) {
     assert(text.includes(expectedText), `Expected ${path} to include ${expectedText}`);
+  }
 }

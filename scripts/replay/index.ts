@@ -14,8 +14,9 @@ function readCaptureText(file: string): string {
   // npm runs scripts in the project root, and passes the caller's directory as INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? '', file);
   const { size } = statSync(path);
-  if (size > MAX_FILE_SIZE_BYTES)
+  if (size > MAX_FILE_SIZE_BYTES) {
     throw new Error(`Expected at most ${MAX_FILE_SIZE_BYTES} bytes, received ${size}`);
+  }
   return readFileSync(path, 'utf8');
 }
 

@@ -33,8 +33,9 @@ export class AppDriver {
     // One JSON string crosses to the page much faster than Playwright's own serialisation.
     return this.environment.evaluate(
       async ({ runtime }, { json, options }) => {
-        for (const record of JSON.parse(json))
+        for (const record of JSON.parse(json)) {
           await runtime.workoutWriter.saveWorkout(record, options);
+        }
       },
       { json: JSON.stringify(records), options: { needsSyncJobs } },
     );

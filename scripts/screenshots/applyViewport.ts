@@ -13,8 +13,9 @@ function scaleText(fontScale: number): void {
     const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
     for (let fiber: ReactFiber | null = fiberEntry?.[1]; fiber; fiber = fiber.return) {
       if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-      if (fiber.memoizedProps?.maxFontSizeMultiplier)
+      if (fiber.memoizedProps?.maxFontSizeMultiplier) {
         return fiber.memoizedProps.maxFontSizeMultiplier;
+      }
     }
     return Infinity;
   }

@@ -34,8 +34,9 @@ async function captureScreenshots(): Promise<void> {
         console.log(
           `${errors.length === 0 ? 'ok  ' : 'FAIL'} ${scenario.screen}-${scenario.state}`,
         );
-        for (const error of new Set(errors))
+        for (const error of new Set(errors)) {
           console.log(`     ${error.slice(0, MAX_ERROR_LENGTH)}`);
+        }
         if (errors.length > 0) process.exitCode = 1;
       }),
     );

@@ -16,8 +16,9 @@ function assertSameItems(destinationId, actualItems, expectedItems, fields) {
 }
 
 function assertInHealthStore(workouts, healthStore) {
-  if (healthStore.kind !== 'healthConnect')
+  if (healthStore.kind !== 'healthConnect') {
     return assertSameItems('health', healthStore.workouts, workouts, ['startedAt', 'distanceM']);
+  }
 
   const sessions = [...healthStore.recordsByClientId]
     .filter(([, { recordType }]) => recordType === 'ExerciseSession')

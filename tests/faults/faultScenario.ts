@@ -43,8 +43,9 @@ export class FaultScenario {
   /** `faultNames` are the faults that may start. Running ones end when their time is up. */
   async runFor(durationS, faultNames = []) {
     for (let stepIndex = 0; stepIndex < (durationS * 1000) / STEP_MS; stepIndex += 1) {
-      if (faultNames.length > 0 && this.random() < FAULT_PROBABILITY_PER_STEP)
+      if (faultNames.length > 0 && this.random() < FAULT_PROBABILITY_PER_STEP) {
         this.startFault(sampleItem(this.random, faultNames));
+      }
       this.timeMs += STEP_MS;
       await this.clock.tickAsync(STEP_MS);
       this.strokeTracker.update();
@@ -85,8 +86,9 @@ export class FaultScenario {
 
   /** The copies that arrive: none, two, or a truncated one. */
   corruptPacket(packet) {
-    if (this.packetFaultProbability === 0 || this.random() >= this.packetFaultProbability)
+    if (this.packetFaultProbability === 0 || this.random() >= this.packetFaultProbability) {
       return [packet];
+    }
     const bytes = packet.bytes.slice(0, this.random() * packet.bytes.length);
     return sampleItem(this.random, [[], [packet, packet], [{ ...packet, bytes }]]);
   }

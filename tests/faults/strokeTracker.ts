@@ -33,8 +33,9 @@ export function createStrokeTracker(scenario) {
       if (!['0031', '0033', '0035'].includes(characteristicId)) return;
       const packet = decodePacket(characteristicId, bytes);
       if (packet?.kind === 'status') lastStatusAt = Date.now();
-      if (packet?.kind === 'intervalStatus' && lastStatusAt === Date.now())
+      if (packet?.kind === 'intervalStatus' && lastStatusAt === Date.now()) {
         lastSampleAt = lastStatusAt;
+      }
       if (packet?.kind !== 'stroke' || packet.strokeCount === 0) return;
 
       const { program, splits } = scenario.services.bluetooth.monitor.getSnapshot();
@@ -52,8 +53,9 @@ export function createStrokeTracker(scenario) {
       const { process, services, timeMs } = scenario;
       if (process.isKilled()) unflushedStrokes = [];
       if (services.sqlConnection.store.getState().isDiskFull) storageReadyTimeMs = timeMs;
-      for (const stroke of unflushedStrokes)
+      for (const stroke of unflushedStrokes) {
         stroke.isRequired = timeMs - Math.max(stroke.timeMs, storageReadyTimeMs) >= MAX_LOSS_MS;
+      }
       unflushedStrokes = unflushedStrokes.filter((stroke) => !stroke.isRequired);
     },
   };

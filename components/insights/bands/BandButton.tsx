@@ -17,8 +17,9 @@ import { formatInteger, formatPace } from '@/utils/format';
 
 function formatRanges({ fastestPace, slowestPace }: PaceBand): { paces: string; watts: string } {
   const minWatts = formatInteger(convertPaceToWatts(slowestPace));
-  if (fastestPace === null)
+  if (fastestPace === null) {
     return { paces: `${formatPace(slowestPace)} or faster`, watts: `${minWatts} W and up` };
+  }
   return {
     paces: `${formatPace(fastestPace)}–${formatPace(slowestPace)}`,
     watts: `${minWatts}–${formatInteger(convertPaceToWatts(fastestPace))} W`,

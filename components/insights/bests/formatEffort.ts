@@ -36,8 +36,9 @@ export function formatEffortScope({ scope, workout }: PersonalBest): string | nu
 /** "7.0 s faster", "1:12.4 faster" or "38 m further". Null without a previous best. */
 export function formatImprovement({ key, value, previousValue }: PersonalBest): string | null {
   if (previousValue === null) return null;
-  if (STANDARDS_BY_KEY[key].type === 'time')
+  if (STANDARDS_BY_KEY[key].type === 'time') {
     return `${formatDistance(value - previousValue)} further`;
+  }
   const gainS = previousValue - value;
   return `${gainS < 60 ? `${gainS.toFixed(1)} s` : formatPreciseDuration(gainS)} faster`;
 }

@@ -37,8 +37,9 @@ export function ConnectionControl({
     );
   }
 
-  if (availability === 'updateRequired')
+  if (availability === 'updateRequired') {
     return renderButton('Install', () => openPage(HEALTH_CONNECT_STORE_URL));
+  }
   if (availability !== 'available') return null;
   if (state === 'disconnected') return renderButton('Connect', flow.connect);
   if (state === 'needsReconnect') return renderButton('Reconnect', flow.reconnect);

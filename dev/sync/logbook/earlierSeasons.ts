@@ -70,8 +70,9 @@ export function createEarlierResult(index: number): PostedResult {
     calories_total: Math.round(distance * 0.065),
     drag_factor: 122,
   };
-  if (kind !== 'intervals')
+  if (kind !== 'intervals') {
     return { ...result, workout_type: 'FixedDistanceSplits', workout: { splits } };
+  }
   return {
     ...result,
     workout_type: 'FixedDistanceInterval',

@@ -17,8 +17,9 @@ export interface FakeLogbookApi extends FakeApi, ResultTable {
 
 function handleTokenRequest(oauth: FakeOAuthServer, request: FakeRequest): FakeResponse {
   const form = parseForm(request);
-  if (form.get('scope') !== REQUIRED_SCOPE)
+  if (form.get('scope') !== REQUIRED_SCOPE) {
     return { status: 400, body: { error: 'invalid_scope' } };
+  }
   const tokens = oauth.issueTokens(form);
   if (tokens === 'invalidClient') return { status: 401, body: { error: 'invalid_client' } };
   if (tokens === 'invalidGrant') return createErrorResponse(400, 'The refresh token is invalid.');

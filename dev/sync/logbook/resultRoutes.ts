@@ -60,8 +60,9 @@ function postResult(table: ResultTable, request: FakeRequest, userId: number): F
           distance === posted.distance &&
           time === posted.time,
       );
-    if (duplicate)
+    if (duplicate) {
       return { status: 409, body: { message: 'Duplicate Result', id: duplicate.id, status: 409 } };
+    }
     return { status: 201, body: { data: table.addResult(posted, userId) } };
   });
 }

@@ -40,8 +40,9 @@ export function createCsafeChannel(
   }
 
   async function writeFrame(frame: Uint8Array): Promise<void> {
-    for (let offset = 0; offset < frame.length && !signal.aborted; offset += MAX_CHUNK_LENGTH)
+    for (let offset = 0; offset < frame.length && !signal.aborted; offset += MAX_CHUNK_LENGTH) {
       await writeChunk(frame.slice(offset, offset + MAX_CHUNK_LENGTH));
+    }
   }
 
   async function exchangeFrames(request: readonly number[]): Promise<CsafeResponse> {

@@ -26,8 +26,9 @@ test('parses the same frames however the stream is chunked', () => {
       const stream = Uint8Array.from(frames.flatMap((contents) => [...encodeFrame(contents)]));
       const parseChunk = createFrameParser();
       const parsedFrames = [];
-      for (let offset = 0; offset < stream.length; offset += length)
+      for (let offset = 0; offset < stream.length; offset += length) {
         parsedFrames.push(...parseChunk(stream.slice(offset, offset + length)));
+      }
 
       expect(parsedFrames).toEqual(frames);
     }),

@@ -108,10 +108,12 @@ export class LiveState {
     const { subject } = this;
     if (subject.kind === 'none') return null;
     const conditions = this.getConditions();
-    if (subject.kind === 'finished')
+    if (subject.kind === 'finished') {
       return { ...subject.progress, ...conditions, reconnectDeadlineAt: null };
-    if (subject.kind === 'waiting')
+    }
+    if (subject.kind === 'waiting') {
       return { ...getWaitingProgress(subject.workoutId, subject.goal), ...conditions };
+    }
 
     const liveWorkout = { ...getRecordingProgress(subject.recording), ...conditions };
     return conditions.reconnectDeadlineAt === null ? liveWorkout : { ...liveWorkout, ...NO_EFFORT };

@@ -59,8 +59,9 @@ function continuesSinglePiece(piece: Piece, sample: StatusSample): boolean {
 function locateInterval(piece: Piece, sample: StatusSample): number | null {
   const currentIndex = piece.pastIntervals.length;
   const countedIndex = isConsecutive(piece, sample) ? null : getCountedIndex(sample);
-  if (countedIndex !== null && countedIndex !== currentIndex)
+  if (countedIndex !== null && countedIndex !== currentIndex) {
     return countedIndex > currentIndex ? countedIndex : null;
+  }
 
   const { workoutState } = sample.status;
   const hasRestarted =

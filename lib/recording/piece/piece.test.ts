@@ -60,8 +60,9 @@ test('places rest strokes at the end of their interval', async () => {
 
   const restStrokes = strokes.filter((stroke) => stroke.isRest);
   expect(restStrokes.length).toBeGreaterThan(1);
-  for (const stroke of restStrokes)
+  for (const stroke of restStrokes) {
     expect(stroke).toMatchObject({ t: 24, distanceM: 100, intervalIndex: 0 });
+  }
 });
 
 test('starts a segment at each interval, and marks no gap', async () => {

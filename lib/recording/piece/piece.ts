@@ -84,10 +84,12 @@ function applySample(piece: Piece, sample: StatusSample): Piece {
   const isResting = piece.type === 'intervals' && (piece.isResting || isAfterWork(status));
   const current = { ...piece.current };
 
-  if (piece.type !== 'justRow' && (isWorkState(status.workoutState) || current.target === null))
+  if (piece.type !== 'justRow' && (isWorkState(status.workoutState) || current.target === null)) {
     current.target = status.target;
-  if (intervalStatus !== null && !piece.isResting)
+  }
+  if (intervalStatus !== null && !piece.isResting) {
     current.calories = Math.max(current.calories, intervalStatus.calories);
+  }
 
   if (isResting) {
     const completed = completeWork(current, getLastSplit(sample, piece.pastIntervals.length));
@@ -101,8 +103,9 @@ function applySample(piece: Piece, sample: StatusSample): Piece {
     };
   }
   // During the work, the countdown shows the whole rest.
-  if (piece.type === 'intervals' && paceStatus !== null && isWorkState(status.workoutState))
+  if (piece.type === 'intervals' && paceStatus !== null && isWorkState(status.workoutState)) {
     current.plannedRestS = paceStatus.restRemainingS;
+  }
   return { ...piece, counters, uptimeMs, current: applyCounters(current, counters) };
 }
 
@@ -125,8 +128,9 @@ export function applySplitPacket(piece: Piece, packet: SplitPacket): Piece {
     return isNewer ? { ...piece, current: applyCounters(current, packet) } : piece;
   }
   const splitIndex = packet.splitNumber - 1;
-  if (splitIndex === pastIntervals.length)
+  if (splitIndex === pastIntervals.length) {
     return { ...piece, current: applyReportedSplit(current, packet) };
+  }
   return {
     ...piece,
     pastIntervals: pastIntervals.map((interval, index) =>

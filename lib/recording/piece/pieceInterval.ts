@@ -120,8 +120,9 @@ export function completeRest(interval: PieceInterval): PieceInterval {
 
 export function applyReportedSplit(interval: PieceInterval, packet: SplitPacket): PieceInterval {
   const { splitDurationS, splitDistanceM, restDurationS, restDistanceM } = packet;
-  if (splitDurationS === 0 || splitDistanceM < interval.distanceM - RESULT_TOLERANCE_M)
+  if (splitDurationS === 0 || splitDistanceM < interval.distanceM - RESULT_TOLERANCE_M) {
     return interval;
+  }
   return {
     ...interval,
     durationS: splitDurationS,

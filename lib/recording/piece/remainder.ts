@@ -39,8 +39,9 @@ export interface Remainder {
 /** `totals + factor × other`, never below 0. */
 export function addTotals(totals: Totals, other: Totals, factor = 1): Totals {
   const result = { ...ZERO_TOTALS };
-  for (const field of TOTAL_FIELDS)
+  for (const field of TOTAL_FIELDS) {
     result[field] = Math.max(0, roundToDecimals(totals[field] + factor * other[field], 2));
+  }
   return result;
 }
 
@@ -88,8 +89,9 @@ export function getRemainder(
     return { piece, pastParts, currentPart: createPart(piece.current, pastParts, savedPiece) };
   }
   const pastParts: IntervalPart[] = [];
-  for (const interval of piece.pastIntervals)
+  for (const interval of piece.pastIntervals) {
     pastParts.push(createPart(interval, pastParts, savedPiece));
+  }
   return { piece, pastParts, currentPart: createPart(piece.current, pastParts, savedPiece) };
 }
 

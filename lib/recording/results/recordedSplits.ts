@@ -22,8 +22,9 @@ export function buildIntervalSplit(
 
 /** Unless `isFinal`, a continuous workout has only the splits that the monitor has completed. */
 export function buildSplits(recording: Recording, remainder: Remainder, isFinal: boolean): Split[] {
-  if (remainder.piece.type === 'intervals')
+  if (remainder.piece.type === 'intervals') {
     return listKeptParts(remainder).map((part) => buildIntervalSplit(recording, part));
+  }
 
   const { saved, interval } = remainder.currentPart;
   return numberSplits(

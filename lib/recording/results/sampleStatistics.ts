@@ -36,8 +36,9 @@ export class SampleStatistics {
     const { heartRate, dragFactor, rate } = measurement;
     if (heartRate !== null) {
       this.maxHr = Math.max(this.maxHr ?? 0, heartRate.bpm);
-      if (this.heartRateSource === null || heartRate.source !== 'strap')
+      if (this.heartRateSource === null || heartRate.source !== 'strap') {
         this.heartRateSource = heartRate.source;
+      }
     }
     if (piece.isResting) return;
     if (dragFactor !== null && rate !== 0) {

@@ -36,8 +36,9 @@ function includesCurrent({ pastIntervals, current, isResting }: Piece, summary: 
   if (pastIntervals.length === 0) return true;
   if (summary.details !== null) return summary.details.splitCount > pastIntervals.length;
   // Missed work would be mistaken for the last interval in a comparison of the totals.
-  if (pastIntervals.some(({ result }) => result === 'partial'))
+  if (pastIntervals.some(({ result }) => result === 'partial')) {
     return isResting || current.result !== 'partial';
+  }
   return getDifference(summary, pastIntervals, 'durationS') > current.durationS / 2;
 }
 
@@ -60,8 +61,9 @@ function fillMissedIntervals(
     const weights = intervals.map((interval, index) => {
       const { target } = interval;
       if (!missedIntervals.includes(interval)) return 0;
-      if (target === null || FIELD_BY_TARGET_TYPE[target.type] !== field)
+      if (target === null || FIELD_BY_TARGET_TYPE[target.type] !== field) {
         return estimateMissedS(interval, summary, intervals.length);
+      }
       filled[index][field] = target.targetValue;
       return 0;
     });
@@ -128,8 +130,9 @@ export function applySummary(piece: Piece, summary: Summary): SummarizedPiece | 
     distanceM: getDifference(summary, filled, 'distanceM'),
   };
   for (const field of ['calories', 'restDistanceM'] as const) {
-    if (details !== null && details[field] > 0)
+    if (details !== null && details[field] > 0) {
       correction[field] = details[field] - sum(filled, (interval) => interval[field]);
+    }
   }
   return {
     piece: {

@@ -73,8 +73,9 @@ export function createSampleAssembler(options: SampleAssemblerOptions): SampleAs
   }
 
   function emitIfComplete(sample: StatusSample): void {
-    if (DETAIL_KINDS.every((kind) => sample[kind] !== null || missCounts[kind] > MAX_MISS_COUNT))
+    if (DETAIL_KINDS.every((kind) => sample[kind] !== null || missCounts[kind] > MAX_MISS_COUNT)) {
       emitPendingSample();
+    }
   }
 
   function addStatus(status: StatusPacket): void {

@@ -57,15 +57,17 @@ export class RecordingWriter {
   save(cause: EndCause, isPieceOver: boolean): Checkpoint | null {
     const needsCheckpoint = !isPieceOver && !hasSummary(this.recording);
     const checkpoint = needsCheckpoint ? this.createCheckpoint(cause === 'stop') : null;
-    if (this.isKept)
+    if (this.isKept) {
       this.queueIfChanged('save', takeFinalRecord(this.recording, cause), checkpoint);
+    }
     return checkpoint;
   }
 
   /** For a saved workout whose piece is over. */
   amend(cause: EndCause): void {
-    if (this.writtenJson !== null)
+    if (this.writtenJson !== null) {
       this.queueIfChanged('amend', takeFinalRecord(this.recording, cause), null);
+    }
   }
 
   private createCheckpoint(isStopped: boolean): Checkpoint {

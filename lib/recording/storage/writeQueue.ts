@@ -13,9 +13,9 @@ interface WriteQueueOptions {
 function insertWrite(writes: PendingWrite[], write: PendingWrite): void {
   const index = writes.findIndex(({ record }) => record?.workout.id === write.record?.workout.id);
   const older = writes[index];
-  if (write.record !== undefined && older?.record !== undefined)
+  if (write.record !== undefined && older?.record !== undefined) {
     writes[index] = mergeWrites(older, write);
-  else writes.push(write);
+  } else writes.push(write);
 }
 
 /** The retry of an earlier write must not bring back its older checkpoint. */
@@ -25,8 +25,9 @@ function supersedeCheckpoints(
 ): void {
   if (checkpointUpdate === null) return;
   for (const write of earlierWrites) {
-    if (write.checkpointUpdate?.monitorId === checkpointUpdate.monitorId)
+    if (write.checkpointUpdate?.monitorId === checkpointUpdate.monitorId) {
       write.checkpointUpdate = checkpointUpdate;
+    }
   }
 }
 
@@ -65,8 +66,9 @@ export class WriteQueue {
   }
 
   retryIfDue(): void {
-    if (this.isFailing && this.options.clock.getTimeMs() - this.lastRunTimeMs >= FLUSH_DELAY_MS)
+    if (this.isFailing && this.options.clock.getTimeMs() - this.lastRunTimeMs >= FLUSH_DELAY_MS) {
       void this.runWrites();
+    }
   }
 
   dispose(): void {

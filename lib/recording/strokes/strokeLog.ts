@@ -38,8 +38,9 @@ export class StrokeLog {
   /** The monitor shows a stroke's pace and rate in the first sample after its drive. */
   applySample(remainder: Remainder, readings: StrokeReadings): void {
     const lastIndex = this.strokes.length - 1;
-    for (let index = this.firstClampedIndex; index <= lastIndex; index += 1)
+    for (let index = this.firstClampedIndex; index <= lastIndex; index += 1) {
       this.updatePosition(index, remainder);
+    }
     this.firstClampedIndex = Math.max(0, lastIndex);
     if (!this.isSampleExpected) return;
 
@@ -104,8 +105,9 @@ export class StrokeLog {
   }
 
   private addForceCurve(forceCurve: number[]): void {
-    if (this.isCurveExpected && forceCurve.some((force) => force > 0))
+    if (this.isCurveExpected && forceCurve.some((force) => force > 0)) {
       this.updateStroke(this.strokes.length - 1, { forceCurve });
+    }
     this.isCurveExpected = false;
   }
 
@@ -122,8 +124,9 @@ export class StrokeLog {
 
   private updatePosition(index: number, remainder: Remainder): void {
     const position = getStrokePosition(this.counters[index], remainder);
-    if (POSITION_FIELDS.some((field) => position[field] !== this.strokes[index][field]))
+    if (POSITION_FIELDS.some((field) => position[field] !== this.strokes[index][field])) {
       this.updateStroke(index, position);
+    }
   }
 
   private updateStroke(index: number, changes: Partial<Stroke>): void {

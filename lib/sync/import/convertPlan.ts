@@ -14,8 +14,9 @@ function getWorkoutType({
   distance,
   time,
 }: LogbookResult): WorkoutType {
-  if (workout_type.includes('Interval') || rest_time > 0 || workout?.intervals.length)
+  if (workout_type.includes('Interval') || rest_time > 0 || workout?.intervals.length) {
     return 'intervals';
+  }
   switch (workout_type) {
     case 'FixedDistanceSplits':
       return 'distance';

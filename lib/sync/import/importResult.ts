@@ -45,8 +45,9 @@ async function completeHeartRate(
   result: LogbookResult,
   workout: Workout,
 ): Promise<void> {
-  if (workout.source !== 'imported' || workout.avgHr !== null || !result.heart_rate?.average)
+  if (workout.source !== 'imported' || workout.avgHr !== null || !result.heart_rate?.average) {
     return;
+  }
   const record = await fetchRecord(context, result);
   const { avgHr, maxHr } = record.workout;
   await context.workoutWriter.amendWorkout({ ...record, workout: { ...workout, avgHr, maxHr } });

@@ -46,8 +46,9 @@ test('saves a result with its splits and strokes', async () => {
 
 test('reads every page', async () => {
   const { runImport, logbookApi } = await createImportFixture();
-  for (let index = 0; index < 260; index += 1)
+  for (let index = 0; index < 260; index += 1) {
     logbookApi.addResult({ ...MANUAL_ENTRY, time: 12_000 + index });
+  }
 
   expect(await runImport()).toMatchObject({
     status: 'completed',

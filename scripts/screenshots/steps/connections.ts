@@ -21,8 +21,9 @@ export function enableAirplaneMode(app: AppDriver): Promise<void> {
 export function removeClientKeys(app: AppDriver): Promise<void> {
   return app.environment.evaluate(({ runtime }) => {
     const { logbook, sharing } = runtime.sync.destinations;
-    for (const destination of [logbook, sharing])
+    for (const destination of [logbook, sharing]) {
       destination.getAvailability = async () => 'missingKeys';
+    }
   });
 }
 

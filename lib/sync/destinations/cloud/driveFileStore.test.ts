@@ -46,8 +46,9 @@ test('escapes a quote in a searched name', async () => {
 
 test('lists files beyond the first page', async () => {
   const { cloud, directory } = await createFixture();
-  for (let index = 0; index < 2001; index += 1)
+  for (let index = 0; index < 2001; index += 1) {
     cloud.putFile({ name: `${index}.json`, content: '' });
+  }
 
   await expect(directory.listFiles()).resolves.toHaveLength(2001);
 });

@@ -89,8 +89,9 @@ function createDriveDirectory(request: DriveRequester, createUuid: () => string)
           ? buildReplaceRequest(existingFile.id, content)
           : buildCreateRequest(fileName, content, createUuid()),
       );
-      if (response.status === 404)
+      if (response.status === 404) {
         throw new SyncError('retry', `${fileName} was deleted after the search`);
+      }
       parseResponse(response, fileIdSchema);
     },
 

@@ -102,8 +102,9 @@ export async function createResult(
 
   const duplicateId = duplicateSchema.safeParse(response.json).data?.id;
   // Without an id, the next attempt's search finds the result.
-  if (duplicateId === undefined)
+  if (duplicateId === undefined) {
     throw new SyncError('retry', createResponseError(response).message);
+  }
   return String(duplicateId);
 }
 

@@ -30,8 +30,9 @@ function parseUsages({ status, headers }: FetchResponse): QuotaUsage[] {
       usedFraction: Number(counts[index]) / Number(limits[index]),
     }));
   });
-  if (status === 429)
+  if (status === 429) {
     usages.push({ windowDurationMs: QUARTER_HOUR_MS, observedAt, usedFraction: 1 });
+  }
   return usages;
 }
 
