@@ -27,7 +27,7 @@ export function Figure({ size, className, style, ...props }: FigureProps): React
           fontSize: size,
           lineHeight: size * FIGURE_LINE_HEIGHT_EM,
           // A smaller nested suffix inherits the line height, which would make the line taller.
-          maxHeight: size * LINE_HEIGHT_EM + ROUNDING_ALLOWANCE,
+          maxHeight: size * FIGURE_LINE_HEIGHT_EM + ROUNDING_ALLOWANCE,
           marginTop: -size * TOP_TRIM_EM,
           marginBottom: -size * BOTTOM_TRIM_EM,
           fontVariant: ['tabular-nums'],
