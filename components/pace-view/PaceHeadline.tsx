@@ -1,11 +1,10 @@
 import Target from 'lucide-react-native/icons/target';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
 import { LiveCaption } from '@/components/live/LiveCaption';
 import { useLiveLayout } from '@/components/live/useLiveLayout';
 import type { Headline } from '@/components/pace-view/headline';
-import { TargetPaceSheet } from '@/components/pace-view/TargetPaceSheet';
 import { Button } from '@/components/ui/button';
 import { Figure } from '@/components/ui/figure';
 import { measureFigureWidth } from '@/lib/theme/figureMetrics';
@@ -30,10 +29,14 @@ function HeadlineFigure({ text, suffix, color }: Headline): ReactElement {
   );
 }
 
+interface PaceHeadlineProps {
+  headline: Headline | null;
+  onSetTarget: () => void;
+}
+
 /** The gap to the pace boat or, without one, the offer to set a target. */
-export function PaceHeadline({ headline }: { headline: Headline | null }): ReactElement {
+export function PaceHeadline({ headline, onSetTarget }: PaceHeadlineProps): ReactElement {
   const { scale } = useLiveLayout();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View
       className="items-center justify-center gap-1.5 py-1"
@@ -43,11 +46,10 @@ export function PaceHeadline({ headline }: { headline: Headline | null }): React
         <HeadlineFigure {...headline} />
       ) : (
         <>
-          <Button label="Set a target pace" icon={Target} onPress={() => setIsSheetOpen(true)} />
+          <Button label="Set a target pace" icon={Target} onPress={onSetTarget} />
           <LiveCaption>A pace boat will row it beside you.</LiveCaption>
         </>
       )}
-      {isSheetOpen && <TargetPaceSheet onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }

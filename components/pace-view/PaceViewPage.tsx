@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { LivePageLayout } from '@/components/live/LivePageLayout';
@@ -16,13 +16,20 @@ import { getHeadline } from '@/components/pace-view/headline';
 import { PaceHeadline } from '@/components/pace-view/PaceHeadline';
 import { PaceScene } from '@/components/pace-view/PaceScene';
 import { RestCaption } from '@/components/pace-view/RestCaption';
+import { TargetPaceSheet } from '@/components/pace-view/TargetPaceSheet';
 import { locatePaceBoat } from '@/lib/analysis/paceBoat';
 
 export function PaceViewPage(): ReactElement {
   const workout = useLiveWorkout();
   const { isLandscape } = useLiveLayout();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const paceBoat = locatePaceBoat(workout.piece, workout.opponent);
-  const headline = <PaceHeadline headline={getHeadline(workout, paceBoat)} />;
+  const headline = (
+    <PaceHeadline
+      headline={getHeadline(workout, paceBoat)}
+      onSetTarget={() => setIsSheetOpen(true)}
+    />
+  );
   const landscapePanel = (
     <>
       {headline}
@@ -42,6 +49,7 @@ export function PaceViewPage(): ReactElement {
           <RestCaption interval={workout.interval} />
         )}
       </View>
+      {isSheetOpen && <TargetPaceSheet onClose={() => setIsSheetOpen(false)} />}
     </LivePageLayout>
   );
 }

@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
 import { SCENE_COLORS } from '@/lib/theme/sceneColors';
-import { fillField, pressControl, reportLayout } from '@/tests/fixtures/app';
+import { fillField, pressControl, reportLayout, setWindowSize } from '@/tests/fixtures/app';
 import {
   advanceUntil,
   getLiveWorkout,
@@ -78,6 +78,15 @@ test('adds a pace boat when a target is set during a Just Row', async () => {
   expect(
     screen.getByRole('img', { name: 'Your boat is 10 metres behind the pace boat' }),
   ).toBeOnTheScreen();
+});
+
+test('keeps the target sheet open when the device rotates', async () => {
+  await rowInPaceView({ pace: 125, durationS: 5, plan: { type: 'justRow', targetPace: null } });
+  await pressControl('Set a target pace');
+
+  setWindowSize(844, 390);
+
+  expect(screen.getByRole('button', { name: 'Race this pace' })).toBeOnTheScreen();
 });
 
 test('shows the next interval during a rest', async () => {
