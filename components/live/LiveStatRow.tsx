@@ -13,7 +13,7 @@ import { useTheme } from '@/lib/theme/useTheme';
 const FIGURE_SIZES = { small: 30, medium: 50, large: 66, hero: 108 };
 const MIN_FIGURE_SIZE = 20;
 const VERTICAL_PADDING = 10;
-const COLUMN_FILL_FRACTION = 0.94;
+const COLUMN_FILL_FRACTION = 0.88;
 
 interface LiveStatRowProps {
   stats: LiveStat[];

@@ -9,6 +9,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useWindowLayout } from '@/lib/hooks/useWindowLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
 const TABS_BY_ROUTE_NAME: Record<string, { label: string; icon: LucideIcon }> = {
@@ -19,6 +20,7 @@ const TABS_BY_ROUTE_NAME: Record<string, { label: string; icon: LucideIcon }> = 
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { isWide } = useWindowLayout();
   return (
     <View
       role="tablist"
@@ -39,7 +41,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
               navigation.navigate(route.name);
             }}
-            className="min-h-[50px] flex-1 items-center justify-center gap-0.5 pb-0.5 pt-1.5 active:opacity-60"
+            className={mergeClasses(
+              'flex-1 items-center justify-center active:opacity-60',
+              isWide ? 'min-h-11 flex-row gap-2' : 'min-h-[50px] gap-0.5 pb-0.5 pt-1.5',
+            )}
           >
             <Icon icon={icon} size={23} color={isSelected ? 'accent' : 'muted-foreground'} />
             <Text

@@ -8,7 +8,7 @@ import { fitFigureSize } from '@/lib/theme/figureMetrics';
 const MAX_FIGURE_SIZE = 28;
 const MIN_FIGURE_SIZE = 23;
 const MIN_COLUMN_WIDTH = 72;
-const COLUMN_GAP = 12;
+const COLUMN_GAP = 18;
 
 function fitStats(stats: readonly LabeledValue[], columnWidth: number): number {
   return Math.min(

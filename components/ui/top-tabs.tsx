@@ -24,7 +24,7 @@ export function TopTabs<Value>({
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               className={mergeClasses(
-                'min-h-[46px] grow items-center justify-center border-b-2 pt-0.5 active:opacity-60',
+                'min-h-[46px] flex-1 items-center justify-center border-b-2 pt-0.5 active:opacity-60',
                 isSelected ? 'border-accent' : 'border-accent/0',
               )}
             >
