@@ -30,3 +30,6 @@ export const ALL_VIEWPORTS: ViewportName[] = [
   'tabletLandscape',
   'largeText',
 ];
+
+/** The sizes at which every Live state is captured. */
+export const LIVE_VIEWPORTS: ViewportName[] = ['phone', 'landscape', 'tabletLandscape'];

@@ -16,7 +16,7 @@ const SCREENS_BY_TAB = {
   Bands: 'insights-bands',
 };
 
-const WORKOUT_COUNT_WITH_STROKES = 13;
+const WORKOUT_COUNT_WITH_STROKES = 24;
 
 type Tab = keyof typeof SCREENS_BY_TAB;
 type Step = (app: AppDriver) => Promise<void>;

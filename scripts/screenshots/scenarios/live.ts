@@ -9,7 +9,7 @@ import {
   setSimulator,
 } from '@/scripts/screenshots/steps/rowing';
 import { createOpponentRecord } from '@/scripts/screenshots/steps/summaryRecords';
-import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
+import { ALL_VIEWPORTS, LIVE_VIEWPORTS } from '@/scripts/screenshots/viewports';
 import type { WorkoutPlan } from '@/types/plan';
 
 const LONG_INTERVAL_PLAN: WorkoutPlan = {
@@ -75,7 +75,7 @@ const splitScenarios: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'interval-work',
-    viewports: ['phone', 'smallPhone'],
+    viewports: [...LIVE_VIEWPORTS, 'smallPhone'],
     prepare: (app) => rowWorkout(app, INTERVAL_PLAN, 225),
   },
   {
@@ -93,7 +93,7 @@ const splitScenarios: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'longest-values',
-    viewports: ['phone', 'smallPhone', 'landscape'],
+    viewports: [...LIVE_VIEWPORTS, 'smallPhone'],
     async prepare(app) {
       await setSimulator(app, { hasHeartRateStrap: true });
       await rowWorkout(app, { type: 'time', targetValue: 35_999, targetPace: 120 }, 3700);
@@ -102,7 +102,7 @@ const splitScenarios: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'reconnecting',
-    viewports: ['phone', 'smallPhone', 'landscape'],
+    viewports: [...LIVE_VIEWPORTS, 'smallPhone'],
     async prepare(app) {
       await rowWorkout(app, PLAN_2K, 298);
       await setSimulator(app, { isInRange: false });
@@ -129,11 +129,16 @@ const splitScenarios: Omit<Scenario, 'screen'>[] = [
 ];
 
 export const scenarios: Scenario[] = [
-  ...splitScenarios.map((scenario) => ({ screen: 'live-split', isDarkOnly: true, ...scenario })),
+  ...splitScenarios.map((scenario) => ({
+    screen: 'live-split',
+    isDarkOnly: true,
+    viewports: LIVE_VIEWPORTS,
+    ...scenario,
+  })),
   {
     screen: 'live-split',
     state: 'minimised',
-    viewports: ['phone', 'smallPhone', 'landscape'],
+    viewports: [...LIVE_VIEWPORTS, 'smallPhone'],
     async prepare(app) {
       await rowWorkout(app, PLAN_2K, 302, 125.2);
       await app.pressControl('Minimise');

@@ -9,7 +9,7 @@ import {
   sendWorkout,
   setSimulator,
 } from '@/scripts/screenshots/steps/rowing';
-import { ALL_VIEWPORTS } from '@/scripts/screenshots/viewports';
+import { ALL_VIEWPORTS, LIVE_VIEWPORTS } from '@/scripts/screenshots/viewports';
 import type { Opponent } from '@/types/plan';
 
 async function rowWorkout(
@@ -29,7 +29,6 @@ const states: Pick<Scenario, 'state' | 'viewports' | 'isMotionReduced' | 'prepar
   { state: 'behind', viewports: ALL_VIEWPORTS, prepare: (app) => rowWorkout(app, 307, 121.1) },
   {
     state: 'ahead',
-    viewports: ['phone', 'landscape'],
     prepare: (app) => rowWorkout(app, 298.5, 119.5),
   },
   { state: 'reduced-motion', isMotionReduced: true, prepare: (app) => rowWorkout(app, 307, 121.1) },
@@ -37,12 +36,11 @@ const states: Pick<Scenario, 'state' | 'viewports' | 'isMotionReduced' | 'prepar
   { state: 'far-ahead', prepare: (app) => rowWorkout(app, 300, 108) },
   {
     state: 'finish',
-    viewports: ['phone', 'landscape'],
     prepare: (app) => rowWorkout(app, 477, 119.8),
   },
   {
     state: 'no-target',
-    viewports: ['phone', 'smallPhone', 'landscape'],
+    viewports: [...LIVE_VIEWPORTS, 'smallPhone'],
     prepare: (app) => rowWorkout(app, 120, 127, JUST_ROW),
   },
   {
@@ -54,7 +52,6 @@ const states: Pick<Scenario, 'state' | 'viewports' | 'isMotionReduced' | 'prepar
   },
   {
     state: 'rest',
-    viewports: ['phone', 'landscape'],
     prepare: (app) => rowWorkout(app, 130, 111, INTERVAL_PLAN),
   },
   {
@@ -72,7 +69,6 @@ const states: Pick<Scenario, 'state' | 'viewports' | 'isMotionReduced' | 'prepar
   },
   {
     state: 'reconnecting',
-    viewports: ['phone', 'landscape'],
     async prepare(app) {
       await rowWorkout(app, 200, 121);
       await setSimulator(app, { isInRange: false });
@@ -82,6 +78,7 @@ const states: Pick<Scenario, 'state' | 'viewports' | 'isMotionReduced' | 'prepar
 ];
 
 export const scenarios: Scenario[] = states.map((state) => ({
+  viewports: LIVE_VIEWPORTS,
   ...state,
   screen: 'live-pace-view',
   isDarkOnly: true,
