@@ -1,8 +1,8 @@
 import type { PieceTarget } from '@/types/plan';
 import type { Workout } from '@/types/workout';
 
-/** The share of `target` that `totals` covers: exactly 1 at the target. */
-export function getTargetShare(
+/** The fraction of `target` that `totals` covers: exactly 1 at the target. */
+export function getTargetFraction(
   { type, targetValue }: PieceTarget,
   totals: Pick<Workout, 'distanceM' | 'durationS'>,
 ): number {

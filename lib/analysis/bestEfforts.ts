@@ -9,7 +9,7 @@ import type { AnalysisInput, BestEffort, EffortStandard } from '@/types/analysis
 import type { PieceTarget } from '@/types/plan';
 import type { Split, Workout } from '@/types/workout';
 import { truncateToInteger, truncateToTenth } from '@/utils/math';
-import { getTargetShare } from '@/utils/pieceTarget';
+import { getTargetFraction } from '@/utils/pieceTarget';
 
 type Totals = Pick<Workout, 'distanceM' | 'durationS'>;
 
@@ -22,7 +22,7 @@ interface Piece {
 }
 
 function matchesTarget(totals: Totals, target: PieceTarget): boolean {
-  return getTargetShare(target, totals) === 1;
+  return getTargetFraction(target, totals) === 1;
 }
 
 function isWholePiece({ workout, strokes }: AnalysisInput): boolean {

@@ -98,7 +98,7 @@ export class Recording {
     const piece = advancePiece(previous, sample, intervalIndex, getPlannedIntervals(this.goal));
     this.setPiece(piece, previous.pastIntervals.length);
     this.measureSample(previous.pastIntervals.length);
-    this.placeBufferedStrokes(previous);
+    this.appendBufferedStrokes(previous);
     return true;
   }
 
@@ -124,15 +124,15 @@ export class Recording {
     } else this.appendStrokeData([packet]);
   }
 
-  private placeBufferedStrokes({ pastIntervals, counters }: Piece): void {
+  private appendBufferedStrokes({ pastIntervals, counters }: Piece): void {
     const { strokeBuffer, sample } = this;
     const isNewInterval = this.piece.pastIntervals.length > pastIntervals.length;
     if (isNewInterval && sample.isAfterSilence) strokeBuffer.clear();
     // A stroke behind the previous sample follows a reset that no sample has shown yet.
-    const isPlaceable = (stroke: Counters): boolean =>
+    const isInCurrentInterval = (stroke: Counters): boolean =>
       isNewInterval || stroke.distanceM >= counters.distanceM;
-    if (strokeBuffer.strokes.some(({ stroke }) => isPlaceable(stroke))) {
-      this.appendStrokeData(strokeBuffer.takePackets(sample.status, isPlaceable));
+    if (strokeBuffer.strokes.some(({ stroke }) => isInCurrentInterval(stroke))) {
+      this.appendStrokeData(strokeBuffer.takePackets(sample.status, isInCurrentInterval));
     }
   }
 

@@ -1,7 +1,7 @@
 import { isActiveState } from '@/lib/monitor/workoutState';
 import { locateFirstSample, locateSample } from '@/lib/recording/piece/locateSample';
 import { advancePiece, createPiece, type Piece } from '@/lib/recording/piece/piece';
-import { getTargetFraction } from '@/lib/recording/piece/pieceInterval';
+import { getCounterFraction } from '@/lib/recording/piece/pieceInterval';
 import { getRemainder, getTotals } from '@/lib/recording/piece/remainder';
 import {
   getWorkoutType,
@@ -54,7 +54,7 @@ function isResultOf(waiting: StatusSample, { monitorId, status }: StatusSample):
     monitorId === waiting.monitorId &&
     (status.workoutState === WorkoutState.End || status.workoutState === WorkoutState.Logged) &&
     getWorkoutType(status) === getWorkoutType(waiting.status) &&
-    getTargetFraction(waiting.status.target, status) === 1
+    getCounterFraction(waiting.status.target, status) === 1
   );
 }
 

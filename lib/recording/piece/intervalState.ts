@@ -1,4 +1,4 @@
-import { getTargetFraction } from '@/lib/recording/piece/pieceInterval';
+import { getCounterFraction } from '@/lib/recording/piece/pieceInterval';
 import type { StatusSample } from '@/lib/recording/samples/statusSample';
 import { WorkoutState } from '@/types/monitorEnums';
 import type { IntervalStatusPacket, StatusPacket } from '@/types/monitorPackets';
@@ -17,7 +17,9 @@ export function isWorkState(workoutState: WorkoutState): boolean {
 /** In a state that means neither work nor rest, the counters decide. */
 export function isAfterWork(status: StatusPacket): boolean {
   if (isWorkState(status.workoutState)) return false;
-  return REST_STATES.includes(status.workoutState) || getTargetFraction(status.target, status) >= 1;
+  return (
+    REST_STATES.includes(status.workoutState) || getCounterFraction(status.target, status) >= 1
+  );
 }
 
 /** The monitor's interval count rises when the work ends, not when the rest does. */

@@ -6,7 +6,7 @@ import {
 import type { IntervalStatusPacket, SplitPacket } from '@/types/monitorPackets';
 import type { PieceTarget } from '@/types/plan';
 import { roundToDecimals, truncateToTenth } from '@/utils/math';
-import { getTargetShare } from '@/utils/pieceTarget';
+import { getTargetFraction } from '@/utils/pieceTarget';
 
 /** A pace of 0:50, well beyond the world record. */
 export const MAX_SPEED_M_PER_S = 10;
@@ -49,18 +49,18 @@ export function createInterval(target: PieceTarget | null, plannedRestS: number)
 }
 
 /** 1 at the target, and 0 without one. */
-export function getTargetFraction(target: PieceTarget | null, counters: Counters): number {
+export function getCounterFraction(target: PieceTarget | null, counters: Counters): number {
   if (target === null) return 0;
-  return getTargetShare(target, { durationS: counters.elapsedS, distanceM: counters.distanceM });
+  return getTargetFraction(target, { durationS: counters.elapsedS, distanceM: counters.distanceM });
 }
 
 export function hasReachedTarget({ target, durationS, distanceM }: PieceInterval): boolean {
-  return getTargetFraction(target, { elapsedS: durationS, distanceM }) >= 1;
+  return getCounterFraction(target, { elapsedS: durationS, distanceM }) >= 1;
 }
 
 export function applyCounters(interval: PieceInterval, counters: Counters): PieceInterval {
   if (interval.result !== 'partial') return interval;
-  const scale = 1 / Math.max(1, getTargetFraction(interval.target, counters));
+  const scale = 1 / Math.max(1, getCounterFraction(interval.target, counters));
   return {
     ...interval,
     durationS: roundToDecimals(counters.elapsedS * scale, 2),
@@ -85,7 +85,7 @@ function readLastSplit(
 
 /** Null if more than one sample is missing, since the result would be a guess. */
 function extrapolateWork({ target, durationS, distanceM }: PieceInterval): Work | null {
-  const fraction = getTargetFraction(target, { elapsedS: durationS, distanceM });
+  const fraction = getCounterFraction(target, { elapsedS: durationS, distanceM });
   if (fraction === 0 || durationS / fraction - durationS > MAX_SAMPLE_STEP.elapsedS) return null;
   return {
     durationS: roundToDecimals(durationS / fraction, 1),

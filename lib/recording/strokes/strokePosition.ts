@@ -1,4 +1,4 @@
-import { getTargetFraction } from '@/lib/recording/piece/pieceInterval';
+import { getCounterFraction } from '@/lib/recording/piece/pieceInterval';
 import type { Remainder } from '@/lib/recording/piece/remainder';
 import type { Counters } from '@/lib/recording/samples/statusSample';
 import type { StrokePacket } from '@/types/monitorPackets';
@@ -21,7 +21,7 @@ export function readStrokeCounters(packet: StrokePacket, { piece }: Remainder): 
   const { elapsedS, distanceM, strokeCount } = packet;
   const { target } = piece.current;
   // The counters place a stroke exactly, whereas the state changes up to a sample later.
-  const isAfterWork = target === null ? piece.isResting : getTargetFraction(target, packet) > 1;
+  const isAfterWork = target === null ? piece.isResting : getCounterFraction(target, packet) > 1;
   return {
     elapsedS,
     distanceM,

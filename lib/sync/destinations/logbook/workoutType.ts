@@ -1,11 +1,11 @@
 import type { WorkoutRecord } from '@/types/workout';
-import { getTargetShare } from '@/utils/pieceTarget';
+import { getTargetFraction } from '@/utils/pieceTarget';
 
 function getIntervalWorkoutType({ workout, splits }: WorkoutRecord): string {
   const [first, ...others] = workout.intervals ?? [];
   const isFixed =
     first !== undefined &&
-    splits.every((split) => getTargetShare(first, split) >= 1) &&
+    splits.every((split) => getTargetFraction(first, split) >= 1) &&
     others.every(
       ({ type, targetValue, restDurationS }) =>
         type === first.type &&
@@ -21,6 +21,6 @@ export function getLogbookWorkoutType(record: WorkoutRecord): string {
   const { type, targetValue } = record.workout;
   if (type === 'intervals') return getIntervalWorkoutType(record);
   if (type === 'justRow' || targetValue === null) return 'JustRow';
-  if (getTargetShare({ type, targetValue }, record.workout) < 1) return 'JustRow';
+  if (getTargetFraction({ type, targetValue }, record.workout) < 1) return 'JustRow';
   return type === 'distance' ? 'FixedDistanceSplits' : 'FixedTimeSplits';
 }
