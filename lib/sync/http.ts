@@ -70,6 +70,18 @@ export async function sendRequest(fetch: Fetch, request: HttpRequest): Promise<H
   }
 }
 
+/** Sends `request` with an access token and, after a 401, once more with a renewed one. */
+export async function sendWithTokenRenewal(
+  fetch: Fetch,
+  request: HttpRequest,
+  getAccessToken: (rejectedToken: string | null) => Promise<string>,
+): Promise<HttpResponse> {
+  const accessToken = await getAccessToken(null);
+  const response = await sendRequest(fetch, { ...request, accessToken });
+  if (response.status !== 401) return response;
+  return sendRequest(fetch, { ...request, accessToken: await getAccessToken(accessToken) });
+}
+
 export function isSuccess({ status }: HttpResponse): boolean {
   return status >= 200 && status < 300;
 }

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { type HttpRequest, type HttpResponse, sendRequest } from '@/lib/sync/http';
+import { type HttpRequest, type HttpResponse, sendWithTokenRenewal } from '@/lib/sync/http';
 import { requestAuthorizationCode } from '@/lib/sync/oauth/authorizationCode';
 import { createCredentialStore, type Credentials } from '@/lib/sync/oauth/credentialStore';
 import type { OAuthProvider, OAuthServices } from '@/lib/sync/oauth/provider';
@@ -75,13 +75,9 @@ export function createOAuthSession(
         return credentials;
       }),
 
-    async sendAuthorizedRequest(accountId, request) {
-      const accessToken = await getAccessToken(accountId, null);
-      const response = await sendRequest(fetch, { ...request, accessToken });
-      if (response.status !== 401) return response;
-
-      const refreshedToken = await getAccessToken(accountId, accessToken);
-      return sendRequest(fetch, { ...request, accessToken: refreshedToken });
-    },
+    sendAuthorizedRequest: (accountId, request) =>
+      sendWithTokenRenewal(fetch, request, (rejectedToken) =>
+        getAccessToken(accountId, rejectedToken),
+      ),
   };
 }

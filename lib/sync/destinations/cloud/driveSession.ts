@@ -4,7 +4,12 @@ import {
   createDriveError,
   rethrowGoogleSignInError,
 } from '@/lib/sync/destinations/cloud/driveErrors';
-import { type HttpRequest, type HttpResponse, isSuccess, sendRequest } from '@/lib/sync/http';
+import {
+  type HttpRequest,
+  type HttpResponse,
+  isSuccess,
+  sendWithTokenRenewal,
+} from '@/lib/sync/http';
 import { SyncError } from '@/lib/sync/syncError';
 import type { GoogleAccount } from '@/types/cloud';
 import type { Fetch } from '@/types/network';
@@ -27,9 +32,9 @@ export function createDriveSession(account: GoogleAccount, fetch: Fetch): DriveS
   // The library rejects a call that another overlaps, as a restore's downloads would.
   const mutex = new Mutex();
 
-  function getAccessToken(accountId: string, expiredToken?: string): Promise<string> {
+  function getAccessToken(accountId: string, rejectedToken: string | null): Promise<string> {
     async function requestToken(): Promise<string> {
-      if (expiredToken !== undefined) await account.clearAccessToken(expiredToken);
+      if (rejectedToken !== null) await account.clearAccessToken(rejectedToken);
       const grant = await account.getAccessToken();
       if (grant?.email !== accountId) {
         throw new SyncError('reconnect', `Not signed in to Google with accountId = ${accountId}`);
@@ -39,17 +44,6 @@ export function createDriveSession(account: GoogleAccount, fetch: Fetch): DriveS
     return mutex
       .runExclusive(() => withTimeout(requestToken(), TOKEN_TIMEOUT_MS))
       .catch(rethrowGoogleSignInError);
-  }
-
-  async function sendAuthorizedRequest(
-    accountId: string,
-    request: HttpRequest,
-  ): Promise<HttpResponse> {
-    const accessToken = await getAccessToken(accountId);
-    const response = await sendRequest(fetch, { ...request, accessToken });
-    if (response.status !== 401) return response;
-    const renewedToken = await getAccessToken(accountId, accessToken);
-    return sendRequest(fetch, { ...request, accessToken: renewedToken });
   }
 
   return {
@@ -67,7 +61,9 @@ export function createDriveSession(account: GoogleAccount, fetch: Fetch): DriveS
     },
 
     createRequester: (accountId) => async (request) => {
-      const response = await sendAuthorizedRequest(accountId, request);
+      const response = await sendWithTokenRenewal(fetch, request, (rejectedToken) =>
+        getAccessToken(accountId, rejectedToken),
+      );
       if (isSuccess(response) || response.status === 404) return response;
       throw createDriveError(response);
     },
