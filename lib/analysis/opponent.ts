@@ -1,17 +1,18 @@
-import { bisector, mean } from 'd3-array';
+import { mean } from 'd3-array';
 
 import { SMOOTHED_STROKE_COUNT } from '@/lib/analysis/pace';
 import {
   interpolatePosition,
   type Position,
   type PositionAxis,
+  POSITION_BISECTORS,
   START_POSITION,
 } from '@/lib/analysis/timeline';
 import type { Opponent } from '@/types/plan';
 import type { Stroke } from '@/types/workout';
 
 function countStrokesUpTo(strokes: readonly Stroke[], axis: PositionAxis, value: number): number {
-  return bisector((stroke: Stroke) => stroke[axis]).right(strokes, value);
+  return POSITION_BISECTORS[axis].right(strokes, value);
 }
 
 /** Interpolates between strokes. Past its finish, the opponent continues at its average speed. */

@@ -38,7 +38,7 @@ export interface Timeline {
   findPosition(axis: PositionAxis, value: number, end: Position): Position;
 }
 
-const BISECTORS = {
+export const POSITION_BISECTORS = {
   t: bisector((position: Position) => position.t),
   distanceM: bisector((position: Position) => position.distanceM),
 };
@@ -74,7 +74,7 @@ export function createTimeline(start: Position = START_POSITION): Timeline {
 
   /** The index of the last entry at or before `value`. */
   function findIndex(axis: PositionAxis, value: number): number {
-    return Math.max(0, BISECTORS[axis].right(entries, value) - 1);
+    return Math.max(0, POSITION_BISECTORS[axis].right(entries, value) - 1);
   }
 
   return {

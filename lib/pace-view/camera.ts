@@ -1,5 +1,5 @@
 import {
-  BOAT_LENGTH_M,
+  BOW_Z,
   LANE_WIDTH_M,
   NEAREST_BOAT_DEPTH_M,
   ROWER_LANE_X,
@@ -40,7 +40,7 @@ export function createCamera(width: number, height: number, hasPaceBoat: boolean
   const visibleWidthM = LANE_WIDTH_M * (hasPaceBoat ? 2.06 : 1.5);
   const nearestBoatScale = Math.min(width / visibleWidthM, waterHeight / MIN_WATER_HEIGHT_M);
   const focalLength = nearestBoatScale * NEAREST_BOAT_DEPTH_M;
-  const sternDepthM = NEAREST_BOAT_DEPTH_M - BOAT_LENGTH_M / 2;
+  const sternDepthM = NEAREST_BOAT_DEPTH_M - BOW_Z;
   const positionX = ROWER_LANE_X + (hasPaceBoat ? TWO_LANE_SHIFT_M : 0);
   const centeredX = hasPaceBoat ? 0 : ROWER_LANE_X;
   return {

@@ -1,4 +1,4 @@
-import { PACE_DISTANCE_M } from '@/lib/analysis/pace';
+import { getDurationAtPace } from '@/lib/analysis/pace';
 import type { Piece } from '@/lib/recording/piece/piece';
 import { roundToDecimals } from '@/utils/math';
 
@@ -10,7 +10,7 @@ export function addMissedDistance(piece: Piece, avgPace: number): Piece {
   const pastIntervals = piece.pastIntervals.map((interval) => {
     const { result, target, distanceM, durationS } = interval;
     if (result !== 'partial' || target?.type !== 'distance') return interval;
-    const missedS = ((target.targetValue - distanceM) * avgPace) / PACE_DISTANCE_M;
+    const missedS = getDurationAtPace(target.targetValue - distanceM, avgPace);
     return {
       ...interval,
       distanceM: target.targetValue,
