@@ -25,11 +25,10 @@ type MonitorChange = MonitorIdentity | 'forget';
 
 export function ConnectScreen(): ReactElement {
   const { monitor, recorder, settings } = useRuntime();
-  const { isWide, isLandscape, isTablet } = useWindowLayout();
+  const { hasTwoColumns, isTablet } = useWindowLayout();
   const failure = useMonitorStore((state) => state.failure);
   const [isFirstRun] = useState(() => !settings.getState().hasCompletedFirstRun);
   const [unconfirmedChange, setUnconfirmedChange] = useState<MonitorChange | null>(null);
-  const hasTwoColumns = isWide && isLandscape;
 
   const leaveScreen = useCallback(() => {
     settings.setState({ hasCompletedFirstRun: true });

@@ -27,13 +27,12 @@ interface OpenSheet {
 export function HomeScreen(): ReactElement {
   const hasCompletedFirstRun = useSettingsStore((settings) => settings.hasCompletedFirstRun);
   const defaultTargetPace = useSettingsStore((settings) => settings.defaultTargetPace);
-  const { isWide, isLandscape, isTablet } = useWindowLayout();
+  const { hasTwoColumns, isWide, isTablet } = useWindowLayout();
   const { draft, updateDraft, loadPlan } = usePlanDraft();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   if (!hasCompletedFirstRun) return <Redirect href="/connect" />;
 
-  const hasTwoColumns = isWide && isLandscape;
   const columnClasses = mergeClasses(isTablet ? 'gap-5' : 'gap-3', hasTwoColumns && 'flex-1');
   const openSavedPlan = (plan: WorkoutPlan): void => setSheet({ kind: 'savedPlan', plan });
   const openFavorite = (plan: WorkoutPlan): void => setSheet({ kind: 'favorite', plan });

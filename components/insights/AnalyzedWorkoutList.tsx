@@ -40,8 +40,7 @@ export function AnalyzedWorkoutList({
   Summary,
   RowContent,
 }: AnalyzedWorkoutListProps): ReactElement {
-  const { isWide, isLandscape } = useWindowLayout();
-  const hasColumns = isWide && isLandscape;
+  const { hasTwoColumns } = useWindowLayout();
   const [selectedPageIndex, setSelectedPageIndex] = useState<number | null>(null);
   const pageIndex = selectedPageIndex ?? findLastWorkoutPageIndex(historyRange);
   const range = getFourWeekRange(historyRange.to, pageIndex);
@@ -64,12 +63,12 @@ export function AnalyzedWorkoutList({
     const summary = <Summary items={items} heading={heading} />;
     return (
       <CardList
-        leadingColumn={hasColumns && summary}
+        leadingColumn={hasTwoColumns && summary}
         data={items}
         keyExtractor={({ workout }) => workout.id}
         ListHeaderComponent={
           <View className="gap-3 pb-2 pt-1">
-            {!hasColumns && summary}
+            {!hasTwoColumns && summary}
             {items.length > 0 && <Text variant="heading">By row</Text>}
           </View>
         }

@@ -12,11 +12,10 @@ interface ColumnsContentProps {
 
 /** Scrolling content with `leading` above `children`, or beside them in a wide window. */
 export function ColumnsContent({ leading, children }: ColumnsContentProps): ReactElement {
-  const { isWide, isLandscape } = useWindowLayout();
-  const hasColumns = isWide && isLandscape;
-  const columnClasses = mergeClasses('gap-3', hasColumns && 'flex-1');
+  const { hasTwoColumns } = useWindowLayout();
+  const columnClasses = mergeClasses('gap-3', hasTwoColumns && 'flex-1');
   return (
-    <ScrollContent className={mergeClasses(hasColumns && 'max-w-[924px] flex-row items-start')}>
+    <ScrollContent className={mergeClasses(hasTwoColumns && 'max-w-[924px] flex-row items-start')}>
       <View className={columnClasses}>{leading}</View>
       <View className={columnClasses}>{children}</View>
     </ScrollContent>

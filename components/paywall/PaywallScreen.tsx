@@ -17,8 +17,7 @@ import { mergeClasses } from '@/lib/theme/mergeClasses';
 const FULL_COLUMN_MIN_WINDOW_HEIGHT = 740;
 
 export function PaywallScreen(): ReactElement {
-  const { height, isLandscape, isTablet, isWide, isNarrow } = useWindowLayout();
-  const hasTwoColumns = isWide && isLandscape;
+  const { height, isLandscape, isTablet, isNarrow, hasTwoColumns } = useWindowLayout();
   const isCompact = isNarrow || (!hasTwoColumns && height < FULL_COLUMN_MIN_WINDOW_HEIGHT);
   return (
     <Screen>

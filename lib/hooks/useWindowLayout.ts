@@ -12,18 +12,23 @@ interface WindowLayout {
   isTablet: boolean;
   /** Two columns fit: a tablet, or most phones in landscape. */
   isWide: boolean;
+  /** Wide and in landscape, where one column would leave too little height. */
+  hasTwoColumns: boolean;
   /** A small phone, or a regular one with large text. */
   isNarrow: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isWide = width >= WIDE_MIN_WIDTH;
   return {
     width,
     height,
-    isLandscape: width > height,
+    isLandscape,
     isTablet: Math.min(width, height) >= TABLET_MIN_SIDE,
-    isWide: width >= WIDE_MIN_WIDTH,
+    isWide,
+    hasTwoColumns: isWide && isLandscape,
     isNarrow: width / fontScale < REGULAR_MIN_WIDTH,
   };
 }
