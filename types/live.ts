@@ -71,8 +71,6 @@ export interface LiveWorkout {
   strokeCount: number;
   /** Replaced by a new object when the stroke's watts or force curve arrive. */
   lastStroke: Stroke | null;
-  /** True during the drive of a stroke. */
-  isDriving: boolean;
   /** While the monitor is disconnected, the time at which the workout is saved as it stands. */
   reconnectDeadlineAt: number | null;
   /** True from a failed write until a retry succeeds. The data is kept in memory. */

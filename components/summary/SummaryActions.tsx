@@ -20,15 +20,16 @@ export function SummaryActions({ record, onDeleted }: SummaryActionsProps): Reac
       <IconButton icon={Share} label="Export this row" onPress={() => setOpenDialog('export')} />
       <IconButton icon={Trash} label="Delete this row" onPress={() => setOpenDialog('delete')} />
       {openDialog === 'export' && <ExportSheet record={record} onClose={closeDialog} />}
-      <DeleteWorkoutDialog
-        workout={record.workout}
-        isOpen={openDialog === 'delete'}
-        onClose={closeDialog}
-        onDeleted={() => {
-          closeDialog();
-          onDeleted?.();
-        }}
-      />
+      {openDialog === 'delete' && (
+        <DeleteWorkoutDialog
+          workout={record.workout}
+          onClose={closeDialog}
+          onDeleted={() => {
+            closeDialog();
+            onDeleted?.();
+          }}
+        />
+      )}
     </>
   );
 }

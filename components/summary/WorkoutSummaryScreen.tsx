@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { navigateBack } from '@/components/shell/navigateBack';
@@ -10,9 +9,6 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { useSafeWidth } from '@/lib/hooks/useSafeWidth';
 import { useWorkoutRecord } from '@/lib/hooks/useWorkoutRecord';
 import { formatWorkoutTitle } from '@/utils/formatWorkout';
-
-// From iOS 26 a swipe anywhere goes back by default, which would compete with the chart's drag.
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function WorkoutSummaryScreen({ workoutId }: { workoutId: string }): ReactElement {
   const width = useSafeWidth();
@@ -34,7 +30,6 @@ export function WorkoutSummaryScreen({ workoutId }: { workoutId: string }): Reac
         </ScreenHeader>
       }
     >
-      <Stack.Screen options={SCREEN_OPTIONS} />
       {record ? (
         <SummaryCards key={workoutId} record={record} width={width} />
       ) : (

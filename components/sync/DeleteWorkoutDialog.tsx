@@ -20,12 +20,16 @@ const REMOVAL_LABEL = 'Also remove from the Logbook';
 
 interface DeleteWorkoutDialogProps {
   workout: Workout;
-  isOpen: boolean;
   onClose: () => void;
   onDeleted: () => void;
 }
 
-function OpenDialog({ workout, onClose, onDeleted }: DeleteWorkoutDialogProps): ReactElement {
+/** Mount it only while open, so that Logbook removal starts switched off each time. */
+export function DeleteWorkoutDialog({
+  workout,
+  onClose,
+  onDeleted,
+}: DeleteWorkoutDialogProps): ReactElement {
   const { destinations } = useRuntime().sync;
   const { data: deliveries = [] } = useDeliveries(workout.id);
   const deviceNoun = useDeviceNoun();
@@ -69,9 +73,4 @@ function OpenDialog({ workout, onClose, onDeleted }: DeleteWorkoutDialogProps): 
       {deletion.isError && <FieldError message="Couldn’t delete this row. Please try again." />}
     </AlertDialog>
   );
-}
-
-/** Mounts its content only while open, so that Logbook removal starts switched off each time. */
-export function DeleteWorkoutDialog(props: DeleteWorkoutDialogProps): ReactElement | null {
-  return props.isOpen ? <OpenDialog {...props} /> : null;
 }

@@ -1,19 +1,16 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
 interface ChipProps extends Omit<PressableProps, 'children'> {
   label: string;
-  icon?: LucideIcon;
   isSelected?: boolean;
 }
 
 /** A 36 pt pill inside a 44 pt touch target. */
-export function Chip({ label, icon, isSelected, className, ...props }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, className, ...props }: ChipProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -32,7 +29,6 @@ export function Chip({ label, icon, isSelected, className, ...props }: ChipProps
           isSelected ? 'border-accent bg-primary/15' : 'border-border',
         )}
       >
-        {icon && <Icon icon={icon} color="accent" size={14} />}
         <Text
           numberOfLines={1}
           className={mergeClasses(

@@ -13,10 +13,9 @@ interface SwitchProps {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Switch({ label, isOn, onChange, disabled }: SwitchProps): ReactElement {
+export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: THUMB_DURATION_MS }) },
@@ -27,8 +26,7 @@ export function Switch({ label, isOn, onChange, disabled }: SwitchProps): ReactE
       aria-label={label}
       checked={isOn}
       onCheckedChange={onChange}
-      disabled={disabled}
-      className={mergeClasses('h-11 justify-center active:opacity-70', disabled && 'opacity-40')}
+      className="h-11 justify-center active:opacity-70"
     >
       <View
         className={mergeClasses(

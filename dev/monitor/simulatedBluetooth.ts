@@ -13,8 +13,6 @@ const ADVERTISING_INTERVAL_MS = 250;
 export interface SimulatedBluetooth extends BluetoothAdapter {
   store: ControlStore;
   monitor: SimulatedMonitor;
-  /** A second machine with a weak signal. It shares the controls. */
-  distantMonitor: SimulatedMonitor;
   /** Drops every link once. The app can reconnect at once unless `isInRange` is false. */
   dropLinks(): void;
   setPacketInterceptor(interceptor: PacketInterceptor | null): void;
@@ -30,6 +28,7 @@ interface ConnectRequest {
 export function createSimulatedBluetooth(): SimulatedBluetooth {
   const store = createControlStore();
   const monitor = createSimulatedMonitor(store);
+  // A second machine with a weak signal. It shares the controls.
   const distantMonitor = createSimulatedMonitor(store);
   const monitorsById = new Map([
     [MONITOR_ID, monitor],
@@ -96,7 +95,6 @@ export function createSimulatedBluetooth(): SimulatedBluetooth {
   return {
     store,
     monitor,
-    distantMonitor,
     dropLinks,
     connect,
     disconnect: async (deviceId) => closeDevice(deviceId),

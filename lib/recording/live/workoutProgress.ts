@@ -11,7 +11,6 @@ import type { Recording } from '@/lib/recording/recording';
 import { buildIntervalSplit } from '@/lib/recording/results/recordedSplits';
 import { getPlannedIntervals, getTargetPace, type WorkoutGoal } from '@/lib/recording/workoutGoal';
 import type { LiveInterval, LivePhase, LiveWorkout } from '@/types/live';
-import { StrokeState } from '@/types/monitorEnums';
 import type { WorkoutPlan } from '@/types/plan';
 
 /** The fields of a `LiveWorkout` that do not depend on the link, the storage or a heart rate. */
@@ -26,7 +25,6 @@ export const NO_EFFORT = {
   watts: null,
   smoothedPace: null,
   caloriesPerHour: null,
-  isDriving: false,
 };
 
 type Effort = Pick<LiveWorkout, keyof typeof NO_EFFORT>;
@@ -55,9 +53,8 @@ function getLiveInterval(recording: Recording): LiveInterval {
   };
 }
 
-function getEffort({ isRowing, readings, strokeLog, piece, sample }: Recording): Effort {
-  const isDriving = sample.status.strokeState === StrokeState.Drive;
-  if (!isRowing || readings.pace === 0) return { ...NO_EFFORT, isDriving };
+function getEffort({ isRowing, readings, strokeLog, piece }: Recording): Effort {
+  if (!isRowing || readings.pace === 0) return NO_EFFORT;
 
   const hasStroke = strokeLog.sequence.lastStroke?.intervalIndex === piece.pastIntervals.length;
   const strokes = hasStroke ? strokeLog.strokes.slice(-SMOOTHED_STROKE_COUNT) : [];
@@ -71,7 +68,6 @@ function getEffort({ isRowing, readings, strokeLog, piece, sample }: Recording):
     watts: lastStroke?.watts || Math.round(convertPaceToWatts(readings.pace)),
     smoothedPace: piece.isResting ? null : (mean(paces) ?? readings.pace),
     caloriesPerHour: strokeLog.lastPower?.caloriesPerHour ?? null,
-    isDriving,
   };
 }
 

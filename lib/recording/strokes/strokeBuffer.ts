@@ -31,7 +31,7 @@ export class StrokeBuffer {
   /** Empties the buffer. A stroke far beyond `counters` predates their reset and is dropped. */
   takePackets(
     counters: Counters,
-    isAccepted: (stroke: StrokePacket) => boolean = () => true,
+    isAccepted: (stroke: StrokePacket) => boolean,
   ): StrokeDataPacket[] {
     const maxDistanceM = counters.distanceM + MAX_SAMPLE_STEP.distanceM;
     return this.strokes
