@@ -8,6 +8,14 @@ import { runCheck } from '@/scripts/check-native/runCheck';
 /** Names that one language declares and another uses, so that no compiler compares them. */
 const CONTRACTS = [
   {
+    directories: ['lib/device', 'modules/icloud-query/ios'],
+    names: ['listFiles', 'startDownload', 'deleteFile'],
+  },
+  {
+    directories: ['lib/device', 'modules/store-billing/ios', 'modules/store-billing/android/src'],
+    names: ['StoreBilling'],
+  },
+  {
     directories: ['lib/device', 'modules/recording-service/android/src'],
     names: ['RecordingService', 'PacelaneRecording', 'showReopenNotification'],
   },
