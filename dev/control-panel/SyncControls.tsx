@@ -3,15 +3,16 @@ import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/chip';
 import { ControlGroup } from '@/dev/control-panel/ControlGroup';
+import { FaultChips } from '@/dev/control-panel/FaultChips';
 import type { DevEnvironment } from '@/dev/devEnvironment';
 import { FAKE_USERS, type SignInAction } from '@/dev/sync/fakeAuthBrowser';
 import type { NetworkFault } from '@/dev/sync/fakeNetwork';
 
-const FAULTS: { label: string; fault: NetworkFault }[] = [
-  { label: 'Fail', fault: 'fail' },
-  { label: 'Hang', fault: 'hang' },
-  { label: 'Lose the response', fault: 'loseResponse' },
-  { label: 'Captive portal', fault: 'captivePortal' },
+const FAULTS: { label: string; value: NetworkFault }[] = [
+  { label: 'Fail', value: 'fail' },
+  { label: 'Hang', value: 'hang' },
+  { label: 'Lose the response', value: 'loseResponse' },
+  { label: 'Captive portal', value: 'captivePortal' },
 ];
 
 const SIGN_IN_ACTIONS: { label: string; action: SignInAction }[] = [
@@ -41,16 +42,11 @@ export function SyncControls({ standIns }: DevEnvironment): ReactElement {
       </ControlGroup>
       {services.map(({ title, destination, oauth }) => (
         <ControlGroup key={destination} title={title}>
-          {FAULTS.map(({ label, fault }) => (
-            <Chip
-              key={fault}
-              label={label}
-              isSelected={faults[destination] === fault}
-              onPress={() =>
-                network.setFault(destination, faults[destination] === fault ? null : fault)
-              }
-            />
-          ))}
+          <FaultChips
+            options={FAULTS}
+            fault={faults[destination] ?? null}
+            onChange={(fault) => network.setFault(destination, fault)}
+          />
           {oauth && <Chip label="Expire token" onPress={oauth.expireAccessTokens} />}
           {oauth && <Chip label="Revoke token" onPress={oauth.revokeTokens} />}
         </ControlGroup>

@@ -9,7 +9,6 @@ import type { Firmware } from '@/dev/monitor/firmware';
 import type { SimulatedPacket } from '@/dev/monitor/packet';
 import type { MonitorProgram } from '@/dev/monitor/program';
 import { isContinuation, parseProgram } from '@/dev/monitor/programParser';
-import { WORKOUT_STATE_CODES } from '@/dev/monitor/statusPackets';
 
 export const MAX_PACKET_LENGTH = 20;
 
@@ -63,8 +62,9 @@ export function createCsafeResponder(
   function isAcceptable({ pieces, split }: MonitorProgram): boolean {
     const { workoutHandling, rejectsTargetPace } = controls.getState();
     const hasTargetPace = split !== null && pieces.some((piece) => piece.targetPace !== null);
-    const isWaiting = !firmware.isRunning && firmware.workoutState === WORKOUT_STATE_CODES.waiting;
-    return isWaiting && workoutHandling !== 'reject' && !(rejectsTargetPace && hasTargetPace);
+    return (
+      firmware.isWaiting && workoutHandling !== 'reject' && !(rejectsTargetPace && hasTargetPace)
+    );
   }
 
   function runConfiguration(commands: CsafeCommand[]): void {

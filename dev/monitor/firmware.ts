@@ -79,10 +79,13 @@ export class Firmware {
     this.transitions.schedule(WAITING_STATE_DELAY_S, () => this.clearProgram());
   }
 
+  get isWaiting(): boolean {
+    return !this.isRunning && this.workoutState === WORKOUT_STATE_CODES.waiting;
+  }
+
   runSample(durationS: number): void {
     const controls = this.controls.getState();
-    const isWaiting = !this.isRunning && this.workoutState === WORKOUT_STATE_CODES.waiting;
-    if (isWaiting && this.isStartRequested && !controls.isPaused) this.startWorkout();
+    if (this.isWaiting && this.isStartRequested && !controls.isPaused) this.startWorkout();
     const { counters } = this.workout;
     if (this.isRunning) {
       this.workout.advance(durationS);

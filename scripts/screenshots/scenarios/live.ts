@@ -1,10 +1,11 @@
-import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { Scenario } from '@/scripts/screenshots/scenario';
+import { fillDisk } from '@/scripts/screenshots/steps/database';
 import {
   INTERVAL_PLAN,
   JUST_ROW,
   PLAN_2K,
   rowForSeconds,
+  rowWorkout,
   sendWorkout,
   setSimulator,
 } from '@/scripts/screenshots/steps/rowing';
@@ -21,22 +22,6 @@ const LONG_INTERVAL_PLAN: WorkoutPlan = {
     targetPace: 120,
   })),
 };
-
-async function rowWorkout(
-  app: AppDriver,
-  plan: WorkoutPlan,
-  durationS: number,
-  fixedPace: number | null = null,
-): Promise<void> {
-  await sendWorkout(app, plan);
-  await rowForSeconds(app, durationS, fixedPace);
-}
-
-function fillDisk(app: AppDriver): Promise<void> {
-  return app.environment.evaluate(({ sqlConnection }) =>
-    sqlConnection.store.setState({ isDiskFull: true }),
-  );
-}
 
 const splitScenarios: Omit<Scenario, 'screen'>[] = [
   {

@@ -1,7 +1,7 @@
 import type { AppDriver } from '@/scripts/screenshots/appDriver';
 import type { Scenario } from '@/scripts/screenshots/scenario';
 import { subscribeToPro } from '@/scripts/screenshots/steps/billing';
-import { injectQueryFault } from '@/scripts/screenshots/steps/database';
+import { fillDisk, injectQueryFault } from '@/scripts/screenshots/steps/database';
 import {
   addInterruptions,
   createCompleteRecord,
@@ -105,9 +105,7 @@ export const scenarios: Scenario[] = [
   }),
   createActionScenario('note-error', async (app) => {
     await editNote(app);
-    await app.environment.evaluate(({ sqlConnection }) =>
-      sqlConnection.store.setState({ isDiskFull: true }),
-    );
+    await fillDisk(app);
     await app.pressControl('Save');
     await app.waitForText('Your note wasn’t saved');
   }),

@@ -19,3 +19,9 @@ export function injectQueryFault(
     { sqlFragment, fault },
   );
 }
+
+export function fillDisk(app: AppDriver): Promise<void> {
+  return app.environment.evaluate(({ sqlConnection }) =>
+    sqlConnection.store.setState({ isDiskFull: true }),
+  );
+}

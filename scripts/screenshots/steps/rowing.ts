@@ -60,3 +60,13 @@ export async function rowForSeconds(
     bluetooth.monitor.advance(simulatedS);
   }, durationS);
 }
+
+export async function rowWorkout(
+  app: AppDriver,
+  plan: WorkoutPlan,
+  durationS: number,
+  fixedPace: number | null = null,
+): Promise<void> {
+  await sendWorkout(app, plan);
+  await rowForSeconds(app, durationS, fixedPace);
+}
