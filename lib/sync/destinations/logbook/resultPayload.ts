@@ -65,6 +65,7 @@ export function buildResultPayload(record: WorkoutRecord, weightClass: WeightCla
     weight_class: weightClass === 'lightweight' ? 'L' : 'H',
     workout_type: getLogbookWorkoutType(record),
     ...(workout.avgRate > 0 && { stroke_rate: Math.round(workout.avgRate) }),
+    // The Logbook's own results include rest strokes in this count.
     ...(hasEveryStroke(record) && { stroke_count: strokes.length }),
     ...(workout.calories > 0 && { calories_total: Math.round(workout.calories) }),
     ...(workout.dragFactor !== null && { drag_factor: Math.round(workout.dragFactor) }),
