@@ -1,11 +1,11 @@
-import { createConnectedFixture, flushPromises } from '@/tests/fixtures/monitorConnection';
+import { createConnectedFixture, flushMicrotasks } from '@/tests/fixtures/monitorConnection';
 
 describe('reconnection', () => {
   test('needs no timer after a drop', async () => {
     const { bluetooth, listEvents } = await createConnectedFixture();
 
     bluetooth.dropLinks();
-    await flushPromises();
+    await flushMicrotasks();
 
     expect(listEvents('connected', 'disconnected').map(({ kind }) => kind)).toEqual([
       'connected',
@@ -25,7 +25,7 @@ describe('reconnection', () => {
     }
 
     bluetooth.dropLinks();
-    await flushPromises();
+    await flushMicrotasks();
 
     expect(getState().status).toBe('connected');
   });
@@ -61,7 +61,7 @@ describe('reconnection', () => {
 
     test('resumes in the foreground', async () => {
       fixture.lifecycle.setForeground(true);
-      await flushPromises();
+      await flushMicrotasks();
 
       expect(fixture.getState().status).toBe('connected');
     });
@@ -73,7 +73,7 @@ describe('reconnection', () => {
     await jest.advanceTimersByTimeAsync(30_000);
 
     bluetooth.store.setState({ bluetoothState: 'poweredOn' });
-    await flushPromises();
+    await flushMicrotasks();
 
     expect(listEvents('connected')).toHaveLength(2);
   });

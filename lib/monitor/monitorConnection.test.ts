@@ -2,7 +2,7 @@ import { DISTANT_MONITOR_ID } from '@/dev/monitor/advertisements';
 import {
   createConnectedFixture,
   createMonitorFixture,
-  flushPromises,
+  flushMicrotasks,
   MONITOR,
   runUntilSettled,
 } from '@/tests/fixtures/monitorConnection';
@@ -15,7 +15,7 @@ describe('launch', () => {
 
     connection.reconnect();
     lifecycle.setForeground(true);
-    await flushPromises();
+    await flushMicrotasks();
 
     expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
   });
@@ -29,7 +29,7 @@ describe('launch', () => {
     await jest.advanceTimersByTimeAsync(600_000);
 
     bluetooth.store.setState({ isInRange: true });
-    await flushPromises();
+    await flushMicrotasks();
 
     expect(getState()).toMatchObject({ status: 'connected', monitor: MONITOR });
   });
@@ -144,11 +144,20 @@ test('stays connected through truncated packets and emits none of them', async (
   expect(listEvents('status', 'paceStatus', 'disconnected')).toEqual([]);
 });
 
-test('dispose emits no event and leaves no timer', async () => {
+test('dispose emits no event', async () => {
   const { bluetooth, connection, listEvents } = await createConnectedFixture();
 
   connection.dispose();
   bluetooth.dispose();
 
-  expect([listEvents('disconnected'), jest.getTimerCount()]).toEqual([[], 0]);
+  expect(listEvents('disconnected')).toEqual([]);
+});
+
+test('dispose leaves no timer', async () => {
+  const { bluetooth, connection } = await createConnectedFixture();
+
+  connection.dispose();
+  bluetooth.dispose();
+
+  expect(jest.getTimerCount()).toBe(0);
 });

@@ -16,14 +16,17 @@ describe('sendWorkout', () => {
 
     await fixture.sendPlan(PLAN);
 
-    expect(fixture.getLive()).toMatchObject({ phase: 'waiting', piece: { targetPace: 118 } });
+    expect(fixture.getLiveWorkout()).toMatchObject({
+      phase: 'waiting',
+      piece: { targetPace: 118 },
+    });
     expect(await fixture.listWorkouts()).toEqual([]);
   });
 
   test('stores the target pace and opponent under the id of the waiting workout', async () => {
     const fixture = await createSimulatedRecorder();
     await fixture.sendPlan(PLAN, buildRecord({ id: 'raced' }));
-    const { id } = fixture.getLive();
+    const { id } = fixture.getLiveWorkout();
 
     fixture.simulator.startRowing();
     await advanceSeconds(2);
@@ -38,7 +41,7 @@ describe('sendWorkout', () => {
 
     await fixture.sendPlan({ type: 'time', targetValue: 36_000, targetPace: null });
 
-    expect(fixture.getLive().piece.target).toEqual({ type: 'time', targetValue: 35_999 });
+    expect(fixture.getLiveWorkout().piece.target).toEqual({ type: 'time', targetValue: 35_999 });
   });
 
   test('rejects without a monitor', async () => {
@@ -47,7 +50,7 @@ describe('sendWorkout', () => {
     await expect(fixture.recorder.sendWorkout(PLAN)).rejects.toMatchObject({
       reason: 'notConnected',
     });
-    expect(fixture.getLive()).toBeNull();
+    expect(fixture.getLiveWorkout()).toBeNull();
   });
 
   test('saves the workout in progress without opening its Summary', async () => {
@@ -57,7 +60,7 @@ describe('sendWorkout', () => {
     await fixture.sendPlan(PLAN);
 
     expect(fixture.events.slice(1)).toMatchObject([{ type: 'saved', wasLive: false }]);
-    expect(fixture.getLive().phase).toBe('waiting');
+    expect(fixture.getLiveWorkout().phase).toBe('waiting');
   });
 
   test.each([
@@ -72,7 +75,7 @@ describe('sendWorkout', () => {
     await advanceSeconds(1);
 
     expect(fixture.events).toMatchObject([{ type: 'discarded' }]);
-    expect(fixture.getLive()).toBeNull();
+    expect(fixture.getLiveWorkout()).toBeNull();
   });
 });
 
@@ -138,7 +141,7 @@ describe('the live workout', () => {
     }
     await fixture.rowFor(0.5);
 
-    expect(fixture.getLive()).toMatchObject({ pace: 125, smoothedPace: 121 });
+    expect(fixture.getLiveWorkout()).toMatchObject({ pace: 125, smoothedPace: 121 });
   });
 
   test('has no pace, rate or watts while nobody rows', async () => {
@@ -147,7 +150,7 @@ describe('the live workout', () => {
 
     await fixture.sendSample({ isRowing: false });
 
-    expect(fixture.getLive()).toMatchObject({
+    expect(fixture.getLiveWorkout()).toMatchObject({
       phase: 'paused',
       pace: null,
       rate: null,

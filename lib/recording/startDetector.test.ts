@@ -210,7 +210,7 @@ describe('a piece that goes on after it was saved', () => {
 
     await fixture.sendSample({ workoutState: WorkoutState.Rowing, elapsedS: 50, distanceM: 200 });
 
-    expect(fixture.getLive()).toMatchObject({ distanceM: 200, isContinued: false });
+    expect(fixture.getLiveWorkout()).toMatchObject({ distanceM: 200, isContinued: false });
   });
 });
 
@@ -233,7 +233,7 @@ describe('a Stop that the monitor ignores', () => {
 
     await fixture.rowFor(0.5, { strokeState: StrokeState.Drive });
 
-    expect(fixture.getLive()).toMatchObject({ distanceM: 26, isContinued: true });
+    expect(fixture.getLiveWorkout()).toMatchObject({ distanceM: 26, isContinued: true });
   });
 
   test('stores every stroke once when the rower goes on', async () => {

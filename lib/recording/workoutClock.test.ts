@@ -12,7 +12,7 @@ async function rowAndPause(plan = JUST_ROW) {
   const fixture = await createSimulatedRecorder();
   await fixture.rowPlan(plan, 10);
   fixture.setControls({ isPaused: true });
-  while (fixture.getLive().phase !== 'paused') await advanceSeconds(0.5);
+  while (fixture.getLiveWorkout().phase !== 'paused') await advanceSeconds(0.5);
   return fixture;
 }
 
@@ -86,7 +86,7 @@ describe('a Just Row without movement', () => {
     const pausedAt = Date.now();
 
     await advanceSeconds(598);
-    expect(fixture.getLive().phase).toBe('paused');
+    expect(fixture.getLiveWorkout().phase).toBe('paused');
     await advanceSeconds(2);
 
     const [workout] = await fixture.listWorkouts();
@@ -101,7 +101,11 @@ describe('a Just Row without movement', () => {
     fixture.setControls({ isPaused: false });
     await advanceSeconds(6);
 
-    expect(fixture.getLive()).toMatchObject({ isContinued: true, elapsedS: 6, distanceM: 25 });
+    expect(fixture.getLiveWorkout()).toMatchObject({
+      isContinued: true,
+      elapsedS: 6,
+      distanceM: 25,
+    });
   });
 
   test('is not saved by a jump of the wall clock', async () => {
@@ -110,7 +114,7 @@ describe('a Just Row without movement', () => {
     jest.setSystemTime(Date.now() + DAY_MS);
     await advanceSeconds(5);
 
-    expect(fixture.getLive().phase).toBe('paused');
+    expect(fixture.getLiveWorkout().phase).toBe('paused');
   });
 });
 
@@ -119,5 +123,5 @@ test('a distance workout without movement stays open', async () => {
 
   await advanceSeconds(620);
 
-  expect(fixture.getLive().phase).toBe('paused');
+  expect(fixture.getLiveWorkout().phase).toBe('paused');
 });

@@ -1,6 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
-import { launchApp, openRoute, pressControl, setWindowSize } from '@/tests/fixtures/app';
+import {
+  launchApp,
+  openRouteWithReadError,
+  pressControl,
+  setWindowSize,
+} from '@/tests/fixtures/app';
 import { setSubscription } from '@/tests/fixtures/billing';
 import { build2kRecord } from '@/tests/fixtures/efforts';
 import { deleteOpenWorkout } from '@/tests/fixtures/history';
@@ -100,11 +105,7 @@ test('shows a best beside the list on a tablet', async () => {
 test('loads on a retry after a failed read', async () => {
   const app = await launchApp({ records });
   await setSubscription(app, 'active');
-  const readSpy = jest
-    .spyOn(app.services.sqlConnection, 'getAllAsync')
-    .mockRejectedValue(new Error('SQLITE_IOERR'));
-  await openRoute('/insights');
-  readSpy.mockRestore();
+  await openRouteWithReadError(app.services, '/insights');
 
   await pressControl('Try again');
 

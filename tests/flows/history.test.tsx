@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import {
   fillField,
   launchApp,
-  openRoute,
+  openRouteWithReadError,
   pressControl,
   setWindowSize,
   waitForIdle,
@@ -151,11 +151,7 @@ describe('list', () => {
 
   test('loads on a retry after a read error', async () => {
     const { services } = await launchApp({ records: [JANUARY_2K] });
-    const readSpy = jest
-      .spyOn(services.sqlConnection, 'getAllAsync')
-      .mockRejectedValue(new Error('SQLITE_IOERR'));
-    await openRoute('/history');
-    readSpy.mockRestore();
+    await openRouteWithReadError(services, '/history');
 
     await pressControl('Try again');
 

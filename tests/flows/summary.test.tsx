@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import {
   launchApp,
-  openRoute,
+  openRouteWithReadError,
   pressControl,
   reportLayout,
   waitForIdle,
@@ -218,11 +218,7 @@ describe('states', () => {
   test('loads on a retry after a read error', async () => {
     const record = buildRecord();
     const { services } = await launchApp({ records: [record] });
-    const readSpy = jest
-      .spyOn(services.sqlConnection, 'getAllAsync')
-      .mockRejectedValue(new Error('SQLITE_IOERR'));
-    await openRoute(`/workout/${record.workout.id}`);
-    readSpy.mockRestore();
+    await openRouteWithReadError(services, `/workout/${record.workout.id}`);
 
     await pressControl('Try again');
 

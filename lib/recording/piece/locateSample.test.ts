@@ -85,7 +85,7 @@ describe('a Just Row that was left open', () => {
       simulator.advance(30);
     });
 
-    expect(fixture.getLive()).toMatchObject({ distanceM: 125, isContinued: false });
+    expect(fixture.getLiveWorkout()).toMatchObject({ distanceM: 125, isContinued: false });
   });
 
   test('is not saved again when the monitor still shows it an hour later', async () => {
@@ -100,7 +100,7 @@ describe('a Just Row that was left open', () => {
       simulator.advance(30);
     });
 
-    expect(fixture.getLive()).toMatchObject({ distanceM: 125, isContinued: true });
+    expect(fixture.getLiveWorkout()).toMatchObject({ distanceM: 125, isContinued: true });
   });
 });
 
@@ -111,7 +111,7 @@ describe('an interval piece', () => {
 
     await fixture.sendSample({ elapsedS: 0.3, distanceM: 1.2 });
 
-    expect(fixture.getLive()).toMatchObject({ interval: { index: 1 }, distanceM: 81.2 });
+    expect(fixture.getLiveWorkout()).toMatchObject({ interval: { index: 1 }, distanceM: 81.2 });
   });
 
   test('starts no interval when the time jumps back in a rest', async () => {
@@ -121,7 +121,7 @@ describe('an interval piece', () => {
 
     await fixture.sendSample({ elapsedS: 20.1 });
 
-    expect(fixture.getLive()).toMatchObject({ interval: { index: 0 }, elapsedS: 20 });
+    expect(fixture.getLiveWorkout()).toMatchObject({ interval: { index: 0 }, elapsedS: 20 });
   });
 
   test('uses the interval count when a gap ends at higher counters of the next interval', async () => {
@@ -131,7 +131,7 @@ describe('an interval piece', () => {
     await fixture.reconnectAfter(21);
     await fixture.rowFor(1, { intervalCount: 1, lastSplitDistanceM: 80 });
 
-    expect(fixture.getLive()).toMatchObject({ interval: { index: 1 }, distanceM: 104 });
+    expect(fixture.getLiveWorkout()).toMatchObject({ interval: { index: 1 }, distanceM: 104 });
   });
 
   test('waits for the interval count when the first sample after a gap lacks it', async () => {
@@ -142,7 +142,7 @@ describe('an interval piece', () => {
     await fixture.sendSample({ elapsedS: 6, distanceM: 24 }, ['status', 'paceStatus']);
     await fixture.rowFor(0.5, { intervalCount: 1, lastSplitDistanceM: 80 });
 
-    expect(fixture.getLive()).toMatchObject({ interval: { index: 1 }, distanceM: 106 });
+    expect(fixture.getLiveWorkout()).toMatchObject({ interval: { index: 1 }, distanceM: 106 });
   });
 
   test('is another piece when the distance fell in a gap and the interval count did not rise', async () => {
@@ -194,6 +194,6 @@ describe('when part of a burst of packets is lost', () => {
 
     await startIntervalsUnobserved(fixture, 55);
 
-    expect(fixture.getLive().interval.index).toBe(2);
+    expect(fixture.getLiveWorkout().interval.index).toBe(2);
   });
 });

@@ -173,7 +173,7 @@ test.each([
 test('shows the countdown, the last result and the next interval in a rest', async () => {
   const fixture = await rowSentPlan(28);
 
-  expect(fixture.getLive()).toMatchObject({
+  expect(fixture.getLiveWorkout()).toMatchObject({
     phase: 'resting',
     smoothedPace: null,
     interval: {
@@ -189,7 +189,7 @@ test('shows the countdown, the last result and the next interval in a rest', asy
 test('restarts the live piece with the target of each interval', async () => {
   const fixture = await rowSentPlan(40);
 
-  expect(fixture.getLive().piece).toMatchObject({
+  expect(fixture.getLiveWorkout().piece).toMatchObject({
     elapsedS: 6,
     target: { type: 'time', targetValue: 30 },
     targetPace: 122,

@@ -87,7 +87,7 @@ describe('the heart rate', () => {
 
     await fixture.rowFor(16);
 
-    expect(fixture.getLive()).toMatchObject({ hr: 130, heartRateSource: 'strap' });
+    expect(fixture.getLiveWorkout()).toMatchObject({ hr: 130, heartRateSource: 'strap' });
   });
 
   test('is absent after the watch is lost, and the workout goes on', async () => {
@@ -96,7 +96,7 @@ describe('the heart rate', () => {
 
     await fixture.rowFor(16);
 
-    expect(fixture.getLive()).toMatchObject({ hr: null, avgHr: 150, phase: 'rowing' });
+    expect(fixture.getLiveWorkout()).toMatchObject({ hr: null, avgHr: 150, phase: 'rowing' });
   });
 
   test.each([0, 255])('discards a watch reading of %i', async (bpm) => {

@@ -17,7 +17,7 @@ async function rowAndDisconnect() {
 test('shows the deadline and no pace while reconnecting', async () => {
   const fixture = await rowAndDisconnect();
 
-  expect(fixture.getLive()).toMatchObject({
+  expect(fixture.getLiveWorkout()).toMatchObject({
     distanceM: 125,
     pace: null,
     reconnectDeadlineAt: Date.now() + 60_000,
@@ -29,7 +29,7 @@ test("resumes the workout with the monitor's totals", async () => {
 
   await fixture.disconnectFor(54);
 
-  expect(fixture.getLive()).toMatchObject({
+  expect(fixture.getLiveWorkout()).toMatchObject({
     distanceM: 350,
     isContinued: false,
     reconnectDeadlineAt: null,
@@ -66,7 +66,7 @@ test('treats 10 s without a packet as a disconnection', async () => {
   fixture.setControls({ isLinkSilent: true });
   await advanceSeconds(10);
 
-  expect(fixture.getLive().reconnectDeadlineAt).toBe(Date.now() + 60_000);
+  expect(fixture.getLiveWorkout().reconnectDeadlineAt).toBe(Date.now() + 60_000);
 });
 
 test('does not extend the limit for connections that stay silent', async () => {

@@ -45,7 +45,7 @@ describe('when flushes fail', () => {
   test('the live workout says so and goes on', async () => {
     const fixture = await rowWithFullDisk();
 
-    expect(fixture.getLive()).toMatchObject({ isStorageFailing: true, distanceM: 125 });
+    expect(fixture.getLiveWorkout()).toMatchObject({ isStorageFailing: true, distanceM: 125 });
   });
 
   test('the next successful flush stores the strokes kept in memory', async () => {
@@ -57,7 +57,7 @@ describe('when flushes fail', () => {
 
     const [{ strokes }] = await fixture.listRecords();
     expect(strokes.slice(0, keptStrokes.length)).toEqual(keptStrokes);
-    expect(fixture.getLive().isStorageFailing).toBe(false);
+    expect(fixture.getLiveWorkout().isStorageFailing).toBe(false);
   });
 });
 
@@ -67,7 +67,7 @@ describe('when the final save fails', () => {
 
     await fixture.recorder.stopWorkout();
 
-    expect(fixture.getLive()).toMatchObject({ phase: 'finished', isStorageFailing: true });
+    expect(fixture.getLiveWorkout()).toMatchObject({ phase: 'finished', isStorageFailing: true });
   });
 
   test('it is retried without a monitor, and includes the amendment', async () => {
